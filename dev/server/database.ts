@@ -1,0 +1,62 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+
+import { Client, escapeIdentifier } from 'pg';
+
+import { createServerEnvironment } from './environment';
+import { getVenvExecutable } from './paths';
+
+const MAINTENANCE_DATABASE_NAME = 'postgres';
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+  const url = new URL(databaseUrl);
+  url.pathname = `/${databaseName}`;
+  return url.toString();
+}
+
+function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+/** Runs one statement on a connection of its own, so that no idle connection stays open. */
+export async function queryDatabase<Row = Record<string, unknown>>(
+  databaseUrl: string,
+  sql: string,
+  parameters: unknown[] = [],
+): Promise<Row[]> {
+  const client = new Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  await client.connect();
+  try {
+    return (await client.query(sql, parameters)).rows;
+  } finally {
+    await client.end();
+  }
+}
+
+export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  const maintenanceUrl = replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE_NAME);
+  const name = getDatabaseName(databaseUrl);
+  const rows = await queryDatabase(maintenanceUrl, 'SELECT FROM pg_database WHERE datname = $1', [
+    name,
+  ]);
+  if (rows.length === 0) {
+    await queryDatabase(maintenanceUrl, `CREATE DATABASE ${escapeIdentifier(name)}`);
+  }
+}
+
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  await queryDatabase(
+    replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE_NAME),
+    `DROP DATABASE IF EXISTS ${escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`,
+  );
+}
+
+export async function migrateDatabase(databaseUrl: string): Promise<void> {
+  await promisify(execFile)(getVenvExecutable('gateline'), ['migrate'], {
+    env: { ...process.env, ...createServerEnvironment(databaseUrl) },
+  });
+}

@@ -1,0 +1,65 @@
+import { randomBytes } from 'node:crypto';
+
+import {
+  createDatabaseIfMissing,
+  dropDatabase,
+  migrateDatabase,
+  queryDatabase,
+  replaceDatabaseName,
+} from '../../dev/server/database';
+import { getDatabaseUrl } from '../../dev/server/environment';
+import { createOrganizer, type Organizer } from './serverOrganizer';
+import { type ApiProcess, type ApiProcessOptions, startApiProcess } from './serverProcess';
+
+export interface TestServerOptions extends ApiProcessOptions {
+  /** Names the PostgreSQL cluster to use. The database in this URL is left untouched. */
+  clusterUrl?: string;
+}
+
+export interface TestServer extends ApiProcess {
+  databaseUrl: string;
+  organizer: Organizer;
+  query<Row = Record<string, unknown>>(sql: string, parameters?: unknown[]): Promise<Row[]>;
+  /** Starts another API process on the same database. */
+  addProcess(): Promise<ApiProcess>;
+  /** Ends every process and drops the database. */
+  stop(): Promise<void>;
+}
+
+/** Starts the real API on a new, migrated database. */
+export async function startTestServer({
+  clusterUrl = getDatabaseUrl(),
+  ...processOptions
+}: TestServerOptions = {}): Promise<TestServer> {
+  const databaseName = `gateline_test_${randomBytes(6).toString('hex')}`;
+  const databaseUrl = replaceDatabaseName(clusterUrl, databaseName);
+  const apiProcesses: ApiProcess[] = [];
+
+  async function addProcess(): Promise<ApiProcess> {
+    const apiProcess = await startApiProcess(databaseUrl, processOptions);
+    apiProcesses.push(apiProcess);
+    return apiProcess;
+  }
+
+  async function stop(): Promise<void> {
+    await Promise.all(apiProcesses.map((apiProcess) => apiProcess.kill()));
+    await dropDatabase(databaseUrl);
+  }
+
+  await createDatabaseIfMissing(databaseUrl);
+  try {
+    await migrateDatabase(databaseUrl);
+    const firstProcess = await addProcess();
+    return {
+      ...firstProcess,
+      databaseUrl,
+      organizer: createOrganizer(firstProcess.url),
+      query: (sql, parameters) => queryDatabase(databaseUrl, sql, parameters),
+      addProcess,
+      stop,
+    };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}
