@@ -1,0 +1,74 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { colors, radii, sizes, spacing } from '../../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChoicePillsProps<Value> {
+  /** What a screen reader calls the group. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange(value: Value): void;
+  /** Scrolls sideways to the screen edges. Otherwise the pills share the width, and wrap. */
+  isScrollable?: boolean;
+}
+
+export function ChoicePills<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  isScrollable = false,
+}: ChoicePillsProps<Value>) {
+  const pills = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, isScrollable ? styles.scrollingGroup : styles.wrappingGroup]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            label={option.label}
+            aria-checked={isSelected}
+            hitSlop={spacing.xs}
+            onPress={() => onChange(option.value)}
+            style={[styles.pill, !isScrollable && styles.sharedPill, isSelected && styles.selected]}
+          >
+            <Text variant="captionStrong" color={isSelected ? 'textOnAccent' : 'textPrimary'}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+  if (!isScrollable) return pills;
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
+      {pills}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+  group: { flexDirection: 'row', paddingVertical: spacing.xs },
+  scrollingGroup: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  wrappingGroup: { gap: spacing.xs, flexWrap: 'wrap' },
+  pill: {
+    minHeight: sizes.pill,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    backgroundColor: colors.control,
+  },
+  sharedPill: { flexGrow: 1, minWidth: sizes.pill, paddingHorizontal: spacing.sm },
+  selected: { backgroundColor: colors.selected },
+});

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { opacities } from '../../theme';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled' | 'children'> {
+  /** What a screen reader says. */
+  label: string;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  pressedStyle?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of every control: it has a role, a label and a pressed state. */
+export function Touchable({
+  label,
+  role = 'button',
+  isDisabled = false,
+  style,
+  pressedStyle = styles.pressed,
+  ...pressableProps
+}: TouchableProps) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={isDisabled}
+      style={({ pressed }) => [style, pressed && pressedStyle]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: opacities.pressed },
+});

@@ -1,0 +1,44 @@
+export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const radii = {
+  badge: 8,
+  tile: 12,
+  field: 14,
+  card: 16,
+  panel: 24,
+  sheet: 28,
+  pill: 999,
+} as const;
+
+export const sizes = {
+  border: 1,
+  dot: 8,
+  progressBar: 8,
+  sheetHandleHeight: 5,
+  sheetHandleWidth: 44,
+  switchThumb: 27,
+  switchTrack: 51,
+  chip: 30,
+  pill: 40,
+  tile: 40,
+  touchTarget: 48,
+  row: 52,
+  control: 56,
+  textArea: 88,
+  iconCircleSmall: 64,
+  iconCircle: 88,
+  resultCircle: 152,
+  viewfinder: 264,
+  column: 560,
+  /** Windows lower than this get smaller illustrations and gaps. */
+  compactHeight: 700,
+} as const;
+
+export const iconSizes = { xs: 16, sm: 20, md: 24, lg: 32, xl: 40 } as const;
+
+export const opacities = { pressed: 0.7, disabled: 0.35 } as const;
+
+export const ANIMATION_DURATION_MS = 200;
+
+/** Fills the width of a phone, and is a centred column on a tablet. */
+export const columnStyle = { width: '100%', maxWidth: sizes.column, alignSelf: 'center' } as const;
