@@ -1,0 +1,59 @@
+import { Mutex } from 'async-mutex';
+
+import type { SqlConnection } from '../../types/dependencies';
+import { applyMigrations } from './migrations';
+import { runInTransaction } from './transaction';
+
+type Operation<Result> = (connection: SqlConnection) => Promise<Result>;
+
+/** One SQLite connection behind one queue. An operation must not await the network. */
+export interface Database {
+  read<Result>(operation: Operation<Result>): Promise<Result>;
+  /** Runs `operation` in a transaction, and resolves once the commit is on disk. */
+  write<Result>(operation: Operation<Result>): Promise<Result>;
+}
+
+export class StorageFullError extends Error {
+  override name = 'StorageFullError';
+}
+
+const CONNECTION_PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA secure_delete = ON;
+`;
+
+function isDiskFullError(error: unknown): boolean {
+  return String(error).includes('database or disk is full');
+}
+
+/** Opens and migrates on first use. After a failure to do so, the next operation tries again. */
+export function createDatabase(openConnection: () => Promise<SqlConnection>): Database {
+  const queue = new Mutex();
+  let connection: SqlConnection | null = null;
+  let isMigrated = false;
+
+  async function getConnection(): Promise<SqlConnection> {
+    connection ??= await openConnection();
+    if (!isMigrated) {
+      await connection.execute(CONNECTION_PRAGMAS);
+      await applyMigrations(connection);
+      isMigrated = true;
+    }
+    return connection;
+  }
+
+  async function enqueueOperation<Result>(operation: Operation<Result>): Promise<Result> {
+    try {
+      return await queue.runExclusive(async () => operation(await getConnection()));
+    } catch (error) {
+      if (!isDiskFullError(error)) throw error;
+      throw new StorageFullError('SQLite reported a full disk', { cause: error });
+    }
+  }
+
+  return {
+    read: enqueueOperation,
+    write: (operation) => enqueueOperation((current) => runInTransaction(current, operation)),
+  };
+}

@@ -1,0 +1,44 @@
+import { UPLOAD_BATCH_SIZE, UPLOAD_MAX_FAILURE_COUNT } from '../../constants/limits';
+import type { ScanAcknowledgement, ScanUpload } from '../../types/api';
+import type { SqlConnection } from '../../types/dependencies';
+
+export function readPendingBatch(connection: SqlConnection): Promise<ScanUpload[]> {
+  return connection.query(
+    `SELECT id, gate_id AS gateId, ticket_id AS ticketId, raw_code AS rawCode, result,
+       bypass_reason AS bypassReason, bypass_note AS bypassNote, scanned_at AS scannedAt
+     FROM scans WHERE sync_state = 'pending' ORDER BY sequence LIMIT ${UPLOAD_BATCH_SIZE}`,
+    [],
+  );
+}
+
+export function saveAcknowledgements(
+  connection: SqlConnection,
+  acknowledgements: ScanAcknowledgement[],
+  syncedAt: string,
+): Promise<void> {
+  return connection.run(
+    `UPDATE scans
+     SET sync_state = iif(value ->> 'status' = 'stored', 'synced', 'failed'),
+       synced_at = iif(value ->> 'status' = 'stored', ?, NULL),
+       sync_error = value ->> 'error'
+     FROM json_each(?) WHERE scans.id = value ->> 'id'`,
+    [syncedAt, JSON.stringify(acknowledgements)],
+  );
+}
+
+export function countUploadFailure(connection: SqlConnection, scans: ScanUpload[]): Promise<void> {
+  return connection.run(
+    `UPDATE scans
+     SET failure_count = failure_count + 1,
+       sync_state = iif(failure_count + 1 >= ${UPLOAD_MAX_FAILURE_COUNT}, 'failed', 'pending')
+     WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(scans.map((scan) => scan.id))],
+  );
+}
+
+export function requeueFailedScans(connection: SqlConnection): Promise<void> {
+  return connection.execute(
+    `UPDATE scans SET sync_state = 'pending', failure_count = 0, sync_error = NULL
+     WHERE sync_state = 'failed'`,
+  );
+}

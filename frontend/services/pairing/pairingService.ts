@@ -1,0 +1,40 @@
+import { Mutex } from 'async-mutex';
+
+import type { Pairing, PairingInput } from '../../types/pairing';
+import type { TransportOptions } from '../api/transport';
+import type { ServiceContext } from '../context';
+import { pairDevice, renewPairing } from './pairDevice';
+import { loadPairing, setPairingFields } from './pairingRepository';
+import { unpairDevice } from './unpairDevice';
+
+export interface PairingService {
+  loadPairing(): Promise<Pairing | null>;
+  pairDevice(input: PairingInput): Promise<void>;
+  renewPairing(input: Omit<PairingInput, 'serverUrl'>): Promise<void>;
+  unpairDevice(confirmedLossCount: number): Promise<void>;
+  selectGate(gateId: string): Promise<void>;
+  acknowledgeClockWarning(): Promise<void>;
+}
+
+export function createPairingService(
+  context: ServiceContext,
+  transport: TransportOptions,
+): PairingService {
+  // The token and the pairing are in separate stores, so changes to them must not interleave.
+  const mutex = new Mutex();
+
+  async function setFields(fields: Partial<Pairing>): Promise<void> {
+    const pairing = await loadPairing(context);
+    if (pairing) await setPairingFields(context, pairing.id, fields);
+  }
+
+  return {
+    loadPairing: () => loadPairing(context),
+    pairDevice: (input) => mutex.runExclusive(() => pairDevice(context, transport, input)),
+    renewPairing: (input) => mutex.runExclusive(() => renewPairing(context, transport, input)),
+    unpairDevice: (confirmedLossCount) =>
+      mutex.runExclusive(() => unpairDevice(context, transport, confirmedLossCount)),
+    selectGate: (gateId) => setFields({ gateId }),
+    acknowledgeClockWarning: () => setFields({ isClockWarningPending: false }),
+  };
+}
