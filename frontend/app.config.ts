@@ -80,6 +80,7 @@ export default function createConfig(): ExpoConfig {
       ['expo-build-properties', { android: { usesCleartextTraffic: allowsHttp } }],
       'expo-background-task',
       './plugins/withDatabaseBackupExclusion.ts',
+      './plugins/withoutBackgroundFetch.ts',
       // The plugin uploads source maps, and fails a release build that has no token.
       ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
     ],
