@@ -1,0 +1,1 @@
+"""The `gateline` command: thin layers over the service functions that the API uses."""
