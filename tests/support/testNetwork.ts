@@ -1,0 +1,61 @@
+import { setImmediate } from 'node:timers/promises';
+
+import { createObservableFlag } from '../../dev/adapters/node/observableFlag';
+
+/** Answers a request. `forward` sends it to the real server. */
+export type Interceptor = (request: Request, forward: () => Promise<Response>) => Promise<Response>;
+
+export const failRequest: Interceptor = () => Promise.reject(new TypeError('No route to host'));
+export const hangRequest: Interceptor = () => new Promise(() => {});
+
+export function respondWithError(status: number, code: string): Interceptor {
+  return async () => Response.json({ error: { code, message: code } }, { status });
+}
+
+/** The network between one device and a real server, with a record of requests and with faults. */
+export function createTestNetwork() {
+  const connectivity = createObservableFlag(true);
+  const interceptors = new Map<string, Interceptor>();
+  const requestPaths: string[] = [];
+  let inFlightCount = 0;
+
+  async function forwardRequest(request: Request, init?: RequestInit) {
+    inFlightCount += 1;
+    try {
+      const response = await fetch(request, init);
+      if (response.headers.get('Content-Type')?.startsWith('text/event-stream')) return response;
+      // The body is buffered so that `waitUntilIdle` covers its transfer too.
+      return new Response((await response.text()) || null, { status: response.status });
+    } finally {
+      inFlightCount -= 1;
+    }
+  }
+
+  return {
+    connectivity,
+
+    async fetch(request: Request, init?: RequestInit) {
+      const path = new URL(request.url).pathname;
+      requestPaths.push(path);
+      if (!connectivity.getValue()) throw new TypeError('Network request failed');
+      const forward = () => forwardRequest(request, init);
+      const [, interceptor] = [...interceptors].findLast(([suffix]) => path.endsWith(suffix)) ?? [];
+      return interceptor ? interceptor(request, forward) : forward();
+    },
+
+    /** Intercepts paths that end with `pathSuffix`; '' matches all. Returns the undo function. */
+    interceptRequests(pathSuffix: string, interceptor: Interceptor) {
+      interceptors.set(pathSuffix, interceptor);
+      return () => void interceptors.delete(pathSuffix);
+    },
+
+    countRequests: (pathSuffix = '') =>
+      requestPaths.filter((path) => path.endsWith(pathSuffix)).length,
+
+    /** Resolves once the app has handled every response that the real server is going to send. */
+    async waitUntilIdle() {
+      do await setImmediate();
+      while (inFlightCount > 0);
+    },
+  };
+}
