@@ -105,8 +105,8 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   {
-    // A Playwright fixture's `use` callback is not a React hook.
+    // A Playwright fixture must destructure its first parameter, and its `use` is not a React hook.
     files: ['tests/e2e/**', 'tests/screenshots/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
   },
 ]);

@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
 import { promisify } from 'node:util';
 
 import { Client, escapeIdentifier } from 'pg';
@@ -9,7 +10,7 @@ import { getVenvExecutable } from './paths';
 const MAINTENANCE_DATABASE_NAME = 'postgres';
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
   const url = new URL(databaseUrl);
   url.pathname = `/${databaseName}`;
   return url.toString();
@@ -59,4 +60,18 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
   await promisify(execFile)(getVenvExecutable('gateline'), ['migrate'], {
     env: { ...process.env, ...createServerEnvironment(databaseUrl) },
   });
+}
+
+/** Creates a migrated database with a unique name in the cluster of `clusterUrl`. */
+export async function createTemporaryDatabase(clusterUrl: string): Promise<string> {
+  const name = `gateline_test_${randomBytes(6).toString('hex')}`;
+  const databaseUrl = replaceDatabaseName(clusterUrl, name);
+  await createDatabaseIfMissing(databaseUrl);
+  try {
+    await migrateDatabase(databaseUrl);
+  } catch (error) {
+    await dropDatabase(databaseUrl);
+    throw error;
+  }
+  return databaseUrl;
 }

@@ -1,12 +1,4 @@
-import { randomBytes } from 'node:crypto';
-
-import {
-  createDatabaseIfMissing,
-  dropDatabase,
-  migrateDatabase,
-  queryDatabase,
-  replaceDatabaseName,
-} from '../../dev/server/database';
+import { createTemporaryDatabase, dropDatabase, queryDatabase } from '../../dev/server/database';
 import { getDatabaseUrl } from '../../dev/server/environment';
 import { createOrganizer, type Organizer } from './serverOrganizer';
 import { type ApiProcess, type ApiProcessOptions, startApiProcess } from './serverProcess';
@@ -31,8 +23,7 @@ export async function startTestServer({
   clusterUrl = getDatabaseUrl(),
   ...processOptions
 }: TestServerOptions = {}): Promise<TestServer> {
-  const databaseName = `gateline_test_${randomBytes(6).toString('hex')}`;
-  const databaseUrl = replaceDatabaseName(clusterUrl, databaseName);
+  const databaseUrl = await createTemporaryDatabase(clusterUrl);
   const apiProcesses: ApiProcess[] = [];
 
   async function addProcess(): Promise<ApiProcess> {
@@ -46,9 +37,7 @@ export async function startTestServer({
     await dropDatabase(databaseUrl);
   }
 
-  await createDatabaseIfMissing(databaseUrl);
   try {
-    await migrateDatabase(databaseUrl);
     const firstProcess = await addProcess();
     return {
       ...firstProcess,
