@@ -27,7 +27,11 @@ export const sizes = {
   textArea: 88,
   iconCircleSmall: 64,
   iconCircle: 88,
+  resultCircleSmall: 96,
   resultCircle: 152,
+  brandMarkSmall: 36,
+  brandMark: 72,
+  cameraScrim: 190,
   viewfinder: 264,
   column: 560,
   /** Windows lower than this get smaller illustrations and gaps. */
@@ -37,6 +41,9 @@ export const sizes = {
 export const iconSizes = { xs: 16, sm: 20, md: 24, lg: 32, xl: 40 } as const;
 
 export const opacities = { pressed: 0.7, disabled: 0.35 } as const;
+
+/** From this system font scale on, items that share a row are stacked. */
+export const LARGE_FONT_SCALE = 1.3;
 
 export const ANIMATION_DURATION_MS = 200;
 

@@ -32,6 +32,7 @@ export const typography = {
   keypad: { fontFamily: semiBold, fontSize: 30, lineHeight: 36 },
   count: { fontFamily: bold, fontSize: 28, lineHeight: 32, letterSpacing: -0.5 },
   headline: { fontFamily: extraBold, fontSize: 26, lineHeight: 32, letterSpacing: -0.7 },
+  holder: { fontFamily: bold, fontSize: 26, lineHeight: 32, letterSpacing: -0.5 },
   title: { fontFamily: bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.3 },
   heading: { fontFamily: bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
   subheading: { fontFamily: semiBold, fontSize: 20, lineHeight: 26 },

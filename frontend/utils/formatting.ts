@@ -2,6 +2,7 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { isSameDay } from 'date-fns/isSameDay';
 
 import { MINUTE_MS } from '../constants/timing';
+import { getCodeSuffix } from './ticketCodes';
 
 /** An ISO 8601 timestamp, or milliseconds since the Unix epoch. */
 type Time = string | number;
@@ -15,6 +16,10 @@ export function formatCount(count: number): string {
 /** Returns, for example, "1 scan" or "1,204 scans". */
 export function formatQuantity(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatCount(count)} ${count === 1 ? singular : plural}`;
+}
+
+export function formatCodeSuffix(code: string): string {
+  return `…${getCodeSuffix(code)}`;
 }
 
 /** Rounds down, so that 100 means complete. */

@@ -12,11 +12,20 @@ interface ScreenProps {
   footer?: ReactNode;
   /** A sheet over the whole screen. While it is set, screen readers skip everything else. */
   overlay?: ReactNode;
+  /** Fills the screen behind everything else, safe areas included. */
+  background?: ReactNode;
   /** False for content that scrolls by itself, such as a FlatList. */
   isScrollable?: boolean;
 }
 
-export function Screen({ children, header, footer, overlay, isScrollable = true }: ScreenProps) {
+export function Screen({
+  children,
+  header,
+  footer,
+  overlay,
+  background,
+  isScrollable = true,
+}: ScreenProps) {
   const insets = useSafeAreaInsets();
   const safeArea = {
     paddingTop: insets.top + spacing.sm,
@@ -28,6 +37,7 @@ export function Screen({ children, header, footer, overlay, isScrollable = true 
   const keyboardOffset = -insets.bottom;
   return (
     <View style={styles.screen}>
+      {background}
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={keyboardOffset}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 
 import { opacities } from '../../theme';
+import { KeyboardFocusContext } from './KeyboardFocusContext';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled' | 'children'> {
   /** What a screen reader says. */
@@ -27,11 +28,13 @@ export function Touchable({
   pressedStyle = styles.pressed,
   ...pressableProps
 }: TouchableProps) {
+  const isKeyboardFocusable = use(KeyboardFocusContext);
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={isDisabled}
+      focusable={isKeyboardFocusable}
       style={({ pressed }) => [style, pressed && pressedStyle]}
       {...pressableProps}
     />

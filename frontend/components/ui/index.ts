@@ -9,6 +9,7 @@ export * from './Group';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';
+export * from './KeyboardFocusContext';
 export * from './MenuRow';
 export * from './Notice';
 export * from './ProgressBar';

@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useSyncStore } from '../../hooks/useStores';
+import { colors, radii } from '../../theme';
+import { SYNC_FAILURE_NOTICES } from '../sync/syncNotices';
+import { Chevron, Notice, Touchable } from '../ui';
+import { openPinEntry } from './navigation';
+
+/** The most urgent problem that does not stop scanning. */
+export function ScannerNotice({ isRevoked }: { isRevoked: boolean }) {
+  const hasTickets = useSyncStore((state) => state.ticketCount > 0);
+  const isStorageFull = useSyncStore((state) => state.status.downloadFailure === 'storage_full');
+
+  if (isRevoked) {
+    const message = 'Scans stay on this device. A supervisor must pair it again.';
+    return (
+      <Touchable
+        label={`${SYNC_FAILURE_NOTICES.revoked.title}. ${message}`}
+        onPress={() => openPinEntry('pair-again')}
+        style={styles.backing}
+      >
+        <Notice {...SYNC_FAILURE_NOTICES.revoked} message={message} trailing={<Chevron />} />
+      </Touchable>
+    );
+  }
+  if (hasTickets && !isStorageFull) return null;
+  return (
+    <View style={styles.backing}>
+      {isStorageFull ? (
+        <Notice
+          {...SYNC_FAILURE_NOTICES.storage_full}
+          message="The ticket list cannot update. Free some space on this device."
+        />
+      ) : (
+        <Notice
+          tone="warning"
+          icon="ticket-outline"
+          title="This event has no tickets yet"
+          message="Stay online. They arrive as soon as the organizer adds them."
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A notice is translucent, and here it may lie over the camera image.
+  backing: { backgroundColor: colors.background, borderRadius: radii.field },
+});
