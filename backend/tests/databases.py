@@ -1,0 +1,32 @@
+import os
+import uuid
+from contextlib import contextmanager
+
+import psycopg
+from sqlalchemy import make_url
+
+DEFAULT_DATABASE_URL = "postgresql://postgres@localhost:5432/postgres"
+
+# Read at import, before the fixtures point DATABASE_URL at the run's own database.
+CLUSTER_URL = make_url(os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL)
+
+
+def build_database_url(database_name):
+    url = CLUSTER_URL.set(drivername="postgresql", database=database_name)
+    return url.render_as_string(hide_password=False)
+
+
+def execute_on_cluster(statement):
+    with psycopg.connect(build_database_url("postgres"), autocommit=True) as connection:
+        connection.execute(statement)
+
+
+@contextmanager
+def create_temporary_database():
+    """Yield the URL of a new, empty database, and drop the database afterwards."""
+    database_name = f"gateline_test_{uuid.uuid4().hex}"
+    execute_on_cluster(f"CREATE DATABASE {database_name}")
+    try:
+        yield build_database_url(database_name)
+    finally:
+        execute_on_cluster(f"DROP DATABASE {database_name} WITH (FORCE)")
