@@ -1,0 +1,1 @@
+"""Turns a CSV, tab-separated or XLSX file into tickets, without database access."""

@@ -1,0 +1,114 @@
+"""Reads and validates a whole ticket list."""
+
+from collections.abc import Callable, Iterator
+from dataclasses import dataclass
+from functools import lru_cache
+from pathlib import Path
+from typing import NamedTuple
+
+from gateline.core.errors import InvalidInputError
+from gateline.core.limits import MAX_HOLDER_NAME_LENGTH
+from gateline.imports.parsing.codes import check_precision, parse_code
+from gateline.imports.parsing.files import open_tables
+from gateline.imports.parsing.header import Header, find_header
+from gateline.imports.parsing.statuses import StatusParser
+from gateline.imports.parsing.table import Row, is_empty
+from gateline.imports.parsing.text import normalize_text, quote_value
+from gateline.imports.schemas import ImportColumns, ImportOptions
+from gateline.tickets.models import TicketStatus
+
+PROGRESS_INTERVAL_ROWS = 1_000
+
+ProgressCallback = Callable[[int], None]
+
+# The rows of one ticket type then share one string.
+_normalize_type_name = lru_cache(maxsize=256)(normalize_text)
+
+
+class ListedTicket(NamedTuple):
+    """One row of a list. A value that the row does not state is None."""
+
+    row_number: int
+    code: str
+    holder_name: str | None
+    type_name: str | None
+    status: TicketStatus | None
+
+
+@dataclass(frozen=True)
+class TicketList:
+    columns: ImportColumns
+    tickets: list[ListedTicket]
+
+
+def read_ticket_list(
+    path: Path, options: ImportOptions, on_progress: ProgressCallback | None = None
+) -> TicketList:
+    """Return the file's tickets. `on_progress` receives the number of tickets read so far."""
+    tickets: list[ListedTicket] = []
+    with open_tables(path) as tables:
+        header = find_header(tables, options)
+        for ticket in _parse_tickets(header, options):
+            tickets.append(ticket)
+            if on_progress and len(tickets) % PROGRESS_INTERVAL_ROWS == 0:
+                on_progress(len(tickets))
+    if not tickets:
+        raise InvalidInputError("no_tickets", "The file has column names but no tickets.")
+
+    columns = ImportColumns(
+        code=header.get_names(header.columns.code),
+        holder_name=header.get_names(header.columns.name),
+        ticket_type=header.get_names(header.columns.ticket_type),
+        status=header.get_names(header.columns.status_indexes),
+    )
+    return TicketList(columns, tickets)
+
+
+def _parse_tickets(header: Header, options: ImportOptions) -> Iterator[ListedTicket]:
+    columns = header.columns
+    status_parser = StatusParser(columns, options)
+    row_numbers_by_code: dict[str, int] = {}
+
+    for row_number, row in _read_ticket_rows(header):
+        code = parse_code(row[columns.code[0]], row_number)
+        first_row_number = row_numbers_by_code.setdefault(code, row_number)
+        if first_row_number != row_number:
+            check_precision(row_numbers_by_code)
+            raise InvalidInputError(
+                "duplicate_code",
+                f"Rows {first_row_number} and {row_number} share the code {quote_value(code)}. "
+                "Each ticket needs its own code.",
+            )
+        yield ListedTicket(
+            row_number=row_number,
+            code=code,
+            holder_name=_parse_holder_name(_join_cells(row, columns.name), row_number),
+            type_name=_normalize_type_name(_join_cells(row, columns.ticket_type)) or None,
+            status=status_parser.parse_status(row, row_number),
+        )
+
+    check_precision(row_numbers_by_code)
+    status_parser.check_unknown_words()
+
+
+def _read_ticket_rows(header: Header) -> Iterator[tuple[int, Row]]:
+    """Yield the numbered rows below the header, padded to its width."""
+    rows = header.table.read_rows_below(header.row_number)
+    for row_number, row in enumerate(rows, start=header.row_number + 1):
+        # Concatenated exports repeat the header.
+        if not is_empty(row) and row != header.cells:
+            yield row_number, row + [""] * (len(header.cells) - len(row))
+
+
+def _join_cells(row: Row, indexes: list[int]) -> str:
+    return " ".join([row[index] for index in indexes])
+
+
+def _parse_holder_name(text: str, row_number: int) -> str | None:
+    holder_name = normalize_text(text)
+    if len(holder_name) > MAX_HOLDER_NAME_LENGTH:
+        raise InvalidInputError(
+            "invalid_row",
+            f"Row {row_number} has a holder name longer than {MAX_HOLDER_NAME_LENGTH} characters.",
+        )
+    return holder_name or None
