@@ -63,6 +63,13 @@ def organizer_headers():
     return {"Authorization": f"Bearer {os.environ['ORGANIZER_API_KEY']}"}
 
 
+@pytest.fixture
+def organizer_client(client, organizer_headers):
+    """`client`, with the organizer key as its default credentials."""
+    client.headers.update(organizer_headers)
+    return client
+
+
 @pytest.fixture(scope="module")
 def server(database_url):
     """A uvicorn process on this run's database."""

@@ -5,7 +5,12 @@ from contextlib import contextmanager
 import psycopg
 from sqlalchemy import make_url
 
+from tests.servers import wait_until
+
 DEFAULT_DATABASE_URL = "postgresql://postgres@localhost:5432/postgres"
+OTHER_CONNECTIONS = (
+    "FROM pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()"
+)
 
 # Read at import, before the fixtures point DATABASE_URL at the run's own database.
 CLUSTER_URL = make_url(os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL)
@@ -30,3 +35,21 @@ def create_temporary_database():
         yield build_database_url(database_name)
     finally:
         execute_on_cluster(f"DROP DATABASE {database_name} WITH (FORCE)")
+
+
+def insert_ticket(connection, ticket_type, code):
+    """Insert a ticket with SQL, as an external dashboard does."""
+    connection.execute(
+        "INSERT INTO ticket (event_id, ticket_type_id, code) VALUES (%s, %s, %s)",
+        [ticket_type.event_id, ticket_type.id, code],
+    )
+
+
+def count_connections(database_url, condition):
+    """Count the other connections whose pg_stat_activity row meets the SQL `condition`."""
+    with psycopg.connect(database_url) as connection:
+        return connection.execute(f"SELECT {OTHER_CONNECTIONS} AND {condition}").rowcount
+
+
+def wait_for_blocked_query(database_url):
+    wait_until(lambda: count_connections(database_url, "wait_event_type = 'Lock'") > 0)
