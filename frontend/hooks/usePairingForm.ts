@@ -15,6 +15,8 @@ export interface PairingFormOptions {
   /** The link that opened the screen. A new one fills in the form again. */
   link: PairingLink | null;
   onSubmit(input: PairingInput): Promise<PairingFailure | null>;
+  /** Called at each keystroke, which is not a touch that a parent could observe. */
+  onEdit?(): void;
 }
 
 interface FormState {
@@ -44,7 +46,7 @@ export interface PairingFormController extends FormState {
 const NO_ERRORS = { hasExcludedDigit: false, isServerInvalid: false, failure: null };
 
 export function usePairingForm(options: PairingFormOptions): PairingFormController {
-  const { initialServerUrl, initialLabel, link, onSubmit } = options;
+  const { initialServerUrl, initialLabel, link, onSubmit, onEdit } = options;
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [appliedLink, setAppliedLink] = useState<PairingLink | null>(null);
   const [state, setState] = useState<FormState>({
@@ -61,6 +63,11 @@ export function usePairingForm(options: PairingFormOptions): PairingFormControll
 
   function updateForm(changes: Partial<FormState>): void {
     setState((previous) => ({ ...previous, ...NO_ERRORS, ...changes }));
+  }
+
+  function editForm(changes: Partial<FormState>): void {
+    onEdit?.();
+    updateForm(changes);
   }
 
   function applyLink(newLink: PairingLink): void {
@@ -92,9 +99,9 @@ export function usePairingForm(options: PairingFormOptions): PairingFormControll
     isComplete,
     isSubmitting,
     changeCode: (text) =>
-      updateForm({ code: normalizeDeviceCode(text), hasExcludedDigit: /[01]/.test(text) }),
-    changeLabel: (text) => updateForm({ label: text }),
-    changeServerAddress: (text) => updateForm({ serverAddress: text }),
+      editForm({ code: normalizeDeviceCode(text), hasExcludedDigit: /[01]/.test(text) }),
+    changeLabel: (text) => editForm({ label: text }),
+    changeServerAddress: (text) => editForm({ serverAddress: text }),
     editServer: () => updateForm({ isEditingServer: true, isFromLink: false }),
     applyLink,
     submitForm,

@@ -4,6 +4,13 @@ jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );
 
+// Jest has no require.context, so Expo Router's own implementation lists the route files.
+jest.mock('../../frontend/routes', () => ({
+  routeContext: jest
+    .requireActual('expo-router/build/testing-library/context-stubs')
+    .requireContext(`${__dirname}/../../frontend/app`),
+}));
+
 // jest-expo installs a fetch that sends nothing, and stream classes that Node's fetch rejects.
 const NETWORK_GLOBAL_NAMES = [
   'fetch',

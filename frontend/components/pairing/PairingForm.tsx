@@ -11,8 +11,7 @@ import { PairingFields } from './PairingFields';
 import { PAIRING_NOTICES } from './pairingNotices';
 import { ServerSummary } from './ServerSummary';
 
-interface PairingFormProps {
-  onSubmit: PairingFormOptions['onSubmit'];
+interface PairingFormProps extends Pick<PairingFormOptions, 'onSubmit' | 'onEdit'> {
   header?: ReactNode;
   /** The introduction above the fields. */
   children?: ReactNode;
@@ -25,6 +24,7 @@ interface PairingFormProps {
 /** A whole screen. Its buttons scroll with the fields, which leaves room beside an open keyboard. */
 export function PairingForm({
   onSubmit,
+  onEdit,
   header,
   children,
   fixedServerUrl,
@@ -33,7 +33,7 @@ export function PairingForm({
 }: PairingFormProps) {
   const { defaultServerUrl } = useAppContext().dependencies.config;
   const initialServerUrl = fixedServerUrl ?? defaultServerUrl;
-  const form = usePairingForm({ initialServerUrl, initialLabel, link, onSubmit });
+  const form = usePairingForm({ initialServerUrl, initialLabel, link, onSubmit, onEdit });
   const [isScanning, setIsScanning] = useState(false);
   const host = form.serverUrl && getServerHost(form.serverUrl);
 
