@@ -1,0 +1,1 @@
+"""Totals, exports, the live monitor and mails to the organizer."""
