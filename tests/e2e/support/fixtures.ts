@@ -5,6 +5,13 @@ import { startTestServer, type TestServer } from '../../support/server';
 import type { TestEvent } from '../../support/serverOrganizer';
 import { Phone } from './phone';
 
+export const TICKETS = {
+  first: { code: 'GENERAL-0001', holderName: 'Amara Okafor' },
+  second: { code: 'GENERAL-0002', holderName: 'Jonas Lindqvist' },
+  third: { code: 'GENERAL-0003', holderName: 'Mei Tanaka' },
+  vip: { code: 'VIP-0001', holderName: 'Sofía Herrera' },
+};
+
 interface TestFixtures {
   /** A running event with no tickets. */
   event: TestEvent;
@@ -12,6 +19,8 @@ interface TestFixtures {
   openPhone(controls?: Partial<PreviewControls>): Promise<Phone>;
   /** A newly installed app, on the Pairing screen. */
   phone: Phone;
+  /** An app that is paired at the north gate, and holds the tickets in `TICKETS`. */
+  pairedPhone: Phone;
 }
 
 export const test = baseTest.extend<TestFixtures, { server: TestServer }>({
@@ -44,6 +53,16 @@ export const test = baseTest.extend<TestFixtures, { server: TestServer }>({
   },
 
   phone: async ({ openPhone }, use) => use(await openPhone()),
+
+  pairedPhone: async ({ event, phone }, use) => {
+    const { vip, ...generalTickets } = TICKETS;
+    await event.putTickets([
+      ...Object.values(generalTickets),
+      { ...vip, ticketTypeId: event.ticketTypes.vip.id },
+    ]);
+    await phone.pair((await event.createDevice()).code);
+    await use(phone);
+  },
 });
 
 export { expect } from '@playwright/test';
