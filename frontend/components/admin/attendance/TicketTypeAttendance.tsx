@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../../theme';
+import type { TicketType } from '../../../types/api';
+import type { Attendance } from '../../../types/tickets';
+import { formatCount } from '../../../utils/formatting';
+import { ListGroup, ProgressBar, Text } from '../../ui';
+import { describeAttendance } from './AttendanceTotal';
+
+interface TicketTypeAttendanceProps {
+  attendance: Attendance;
+  ticketTypes: TicketType[];
+}
+
+/** The ticket types that have tickets, the largest first. */
+export function TicketTypeAttendance({ attendance, ticketTypes }: TicketTypeAttendanceProps) {
+  const rows = [...attendance.byTicketType].sort((a, b) => b.ticketCount - a.ticketCount);
+  return (
+    <ListGroup>
+      {rows.map((counts) => {
+        const ticketType = ticketTypes.find(({ id }) => id === counts.ticketTypeId);
+        const name = ticketType?.name ?? 'Unknown ticket type';
+        return (
+          <View
+            key={counts.ticketTypeId}
+            accessible
+            aria-label={`${name}: ${describeAttendance(counts)}`}
+            style={styles.row}
+          >
+            <View style={styles.line}>
+              <Text variant="bodyStrong" style={styles.name}>
+                {name}
+              </Text>
+              <Text variant="captionStrong" isTabular>
+                {formatCount(counts.checkedInCount)}
+                <Text variant="caption" color="textMuted">
+                  {` of ${formatCount(counts.ticketCount)}`}
+                </Text>
+              </Text>
+            </View>
+            <ProgressBar
+              label={name}
+              value={counts.checkedInCount}
+              total={counts.ticketCount}
+              color={ticketType?.colour}
+            />
+          </View>
+        );
+      })}
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  name: { flexShrink: 1 },
+});
