@@ -21,7 +21,7 @@ export function truncateText(text: string, maxLength: number): string {
  * Tickets store this form, so a change here needs a migration that downloads them again.
  */
 export function foldSearchText(text: string): string {
-  return deburr(text.normalize('NFKD')).toLowerCase().replace(/ς/g, 'σ').replace(/[‘’ʼ]/g, "'");
+  return deburr(text.normalize('NFKD').toLowerCase()).replace(/ς/g, 'σ').replace(/[‘’ʼ]/g, "'");
 }
 
 export function splitSearchTerms(query: string): string[] {

@@ -1,15 +1,34 @@
 import { setImmediate } from 'node:timers/promises';
 
 import { createObservableFlag } from '../../dev/adapters/node/observableFlag';
+import type { Clock } from '../../frontend/types/dependencies';
+import { startInterval } from '../../frontend/utils/timers';
 
-/** Answers a request. `forward` sends it to the real server. */
-export type Interceptor = (request: Request, forward: () => Promise<Response>) => Promise<Response>;
+/** Answers a request. `forward` sends it to the real server, or to `url`. */
+export type Interceptor = (
+  request: Request,
+  forward: (url?: string) => Promise<Response>,
+) => Promise<Response>;
 
 export const failRequest: Interceptor = () => Promise.reject(new TypeError('No route to host'));
 export const hangRequest: Interceptor = () => new Promise(() => {});
 
 export function respondWithError(status: number, code: string): Interceptor {
   return async () => Response.json({ error: { code, message: code } }, { status });
+}
+
+export function respondWithStream(start: UnderlyingDefaultSource['start']): Interceptor {
+  return async () =>
+    new Response(new ReadableStream({ start }), {
+      headers: { 'Content-Type': 'text/event-stream' },
+    });
+}
+
+/** A healthy change stream without changes. It pings on `clock`, which the real server cannot. */
+export function respondWithPings(clock: Clock): Interceptor {
+  return respondWithStream((controller) => {
+    startInterval(clock, 10_000, () => controller.enqueue(new TextEncoder().encode(': ping\n\n')));
+  });
 }
 
 /** The network between one device and a real server, with a record of requests and with faults. */
@@ -38,7 +57,8 @@ export function createTestNetwork() {
       const path = new URL(request.url).pathname;
       requestPaths.push(path);
       if (!connectivity.getValue()) throw new TypeError('Network request failed');
-      const forward = () => forwardRequest(request, init);
+      const forward = (url?: string) =>
+        forwardRequest(url ? new Request(url, request) : request, init);
       const [, interceptor] = [...interceptors].findLast(([suffix]) => path.endsWith(suffix)) ?? [];
       return interceptor ? interceptor(request, forward) : forward();
     },

@@ -7,7 +7,7 @@ import { loadPairing } from '../pairing/pairingRepository';
 import type { SyncContext } from './deviceSession';
 import { downloadTickets } from './downloadTickets';
 import { classifySyncError } from './errors';
-import { sendHeartbeat } from './sendHeartbeat';
+import { createHeartbeatSender } from './heartbeatSender';
 import { type SyncConditions, watchSyncConditions } from './syncConditions';
 import { startSyncTriggers, type SyncActions } from './syncTriggers';
 import { uploadScans } from './uploadScans';
@@ -41,10 +41,15 @@ export function createSyncService(context: SyncContext): SyncService {
   }
 
   const download = coalesceCalls(() => getFailure(downloadTickets(context)));
-  const heartbeat = coalesceCalls(() => getFailure(sendHeartbeat(context)));
+  const heartbeatSender = createHeartbeatSender(context);
+  const heartbeat = coalesceCalls(() => getFailure(heartbeatSender.sendHeartbeat()));
   const uploadScheduler = createUploadScheduler({
     clock,
-    upload: () => uploadScans(context),
+    async upload() {
+      await uploadScans(context);
+      // The organizer's totals stay provisional until a reported backlog is withdrawn.
+      if (heartbeatSender.hasReportedBacklog()) void heartbeat();
+    },
     onRetryDue: requestUpload,
   });
   const forceUpload = (): Promise<SyncFailure | null> => getFailure(uploadScheduler.forceUpload());
