@@ -1,4 +1,5 @@
 from datetime import datetime
+from getpass import getpass
 from typing import Annotated
 from zoneinfo import ZoneInfo
 
@@ -27,11 +28,8 @@ def create_event(
     ends_at: Annotated[str, END_OPTION],
     time_zone: Annotated[str, TIME_ZONE_OPTION],
     pin: Annotated[
-        str,
-        typer.Option(
-            help="The supervisors' 4-digit PIN.", prompt="Supervisor PIN", hide_input=True
-        ),
-    ],
+        str | None, typer.Option(help="The supervisors' 4-digit PIN. Asked for if omitted.")
+    ] = None,
     organizer_email: Annotated[str | None, EMAIL_OPTION] = None,
     status: EventStatus = EventStatus.LIVE,
 ) -> None:
@@ -41,7 +39,8 @@ def create_event(
         starts_at=_parse_time(starts_at, time_zone),
         ends_at=_parse_time(ends_at, time_zone),
         time_zone=time_zone,
-        pin=pin,
+        # Typer's prompt writes to stdout, which a script captures for the id.
+        pin=pin or getpass("Supervisor PIN (4 digits): "),
         organizer_email=organizer_email,
         status=status,
     )

@@ -35,10 +35,8 @@ def print_warning(message: str) -> None:
 def print_table(
     headers: Sequence[str], rows: Iterable[Sequence[object]], empty_message: str = ""
 ) -> None:
-    """Print `rows`, with None as an empty cell. The first column is never wrapped."""
-    columns = [
-        Column(header, no_wrap=index == 0, overflow="fold") for index, header in enumerate(headers)
-    ]
+    """Print `rows`, with None as an empty cell. Ids are never wrapped, and nothing is cut."""
+    columns = [Column(header, no_wrap=header == "Id", overflow="fold") for header in headers]
     table = Table(*columns, box=box.SIMPLE_HEAD, show_edge=False, pad_edge=False)
     for row in rows:
         table.add_row(*(escape_text("" if value is None else str(value)) for value in row))

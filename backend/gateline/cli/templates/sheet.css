@@ -15,7 +15,7 @@
   src: url('{{ jetbrains_mono }}');
 }
 
-/* Two columns of cards fit both A4 and Letter paper. */
+/* Two columns and four rows of cards fit both A4 and Letter paper. */
 @page { margin: 9mm; }
 
 :root {
@@ -38,7 +38,7 @@ body {
   overflow-wrap: anywhere;
   print-color-adjust: exact;
 }
-main { display: grid; grid-template-columns: repeat(auto-fill, minmax(88mm, 1fr)); gap: 4mm; }
+main { display: grid; grid-template-columns: repeat(auto-fill, minmax(88mm, 1fr)); gap: 3mm; }
 .mark { flex: none; width: 30px; height: 30px; background: url('{{ mark }}') center / contain; }
 
 .introduction { padding: 32px 0 24px; color: var(--text-secondary); font-size: 14px; line-height: 20px; }
@@ -76,7 +76,7 @@ h1 {
 h2 { color: var(--text-primary); font-size: 14px; line-height: 18px; font-weight: 700; }
 
 .content { display: flex; flex: 1; align-items: center; gap: 4px; padding: 0 14px 0 2px; }
-.qr-code { flex: none; width: 38mm; height: 38mm; }
+.qr-code { flex: none; width: 36mm; height: 36mm; }
 dl { min-width: 0; padding: 8px 0; }
 dt {
   color: var(--paper-text-muted);
@@ -87,7 +87,7 @@ dt {
   text-transform: uppercase;
 }
 dd { font-size: 13px; font-weight: 600; }
-dd + dt { margin-top: 8px; }
+dd + dt { margin-top: 6px; }
 .detail { font-size: 11px; line-height: 14px; font-weight: 400; }
 .holder-name { font-size: 17px; line-height: 21px; font-weight: 700; letter-spacing: -0.01em; }
 .device-code { display: flex; gap: 10px; font: 700 26px/30px 'JetBrains Mono', monospace; letter-spacing: 0.06em; }
@@ -112,7 +112,7 @@ footer {
 .identifier { font-family: 'JetBrains Mono', monospace; font-weight: 700; }
 
 @media screen {
-  html { padding: 0 16px 32px; background: var(--background); }
+  html { color-scheme: dark; padding: 0 16px 32px; background: var(--background); }
   .card { border-color: rgb(255 255 255 / 10%); background-clip: padding-box; }
 }
 @media print {
