@@ -2,6 +2,7 @@
 
 from gateline.core.jobs import celery_app
 from gateline.core.settings import get_settings
+from gateline.imports.tasks import expire_imports
 from gateline.reports.tasks import send_due_closing_reports, send_offline_alerts
 
 SCHEDULE_INTERVAL_SECONDS = 60
@@ -14,7 +15,6 @@ celery_app.conf.update(
     broker_url=settings.redis_url,
     broker_transport_options={"global_keyprefix": settings.redis_key_prefix},
     broker_connection_max_retries=None,
-    include=["gateline.imports.tasks"],
     beat_schedule={
         task.name: {
             "task": task.name,
@@ -22,6 +22,6 @@ celery_app.conf.update(
             # Each run finds all due work, so a run that missed its turn is redundant.
             "options": {"expires": SCHEDULE_INTERVAL_SECONDS},
         }
-        for task in (send_offline_alerts, send_due_closing_reports)
+        for task in (send_offline_alerts, send_due_closing_reports, expire_imports)
     },
 )

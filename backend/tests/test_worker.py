@@ -22,7 +22,7 @@ def test_worker_refuses_to_start_without_redis_url(tmp_path):
     assert process.stderr.startswith("REDIS_URL is not set.")
 
 
-def test_worker_schedules_alerts_and_closing_reports(tmp_path):
+def test_worker_schedules_periodic_tasks(tmp_path):
     source = "print(*(entry['task'] for entry in celery_app.conf.beat_schedule.values()))"
 
     process = import_worker(source, tmp_path, REDIS_URL=f"redis://127.0.0.1:{find_free_port()}")
@@ -30,4 +30,5 @@ def test_worker_schedules_alerts_and_closing_reports(tmp_path):
     assert process.stdout.split() == [
         "reports.send_offline_alerts",
         "reports.send_due_closing_reports",
+        "imports.expire_imports",
     ]

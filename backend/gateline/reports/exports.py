@@ -21,10 +21,9 @@ FETCH_ROW_COUNT = 2000
 
 FORMULA_START = r"""[\s"]*[=+\-@\uff1d\uff0b\uff0d\uff20]"""
 LOSSY_NUMBER = r"(?:0\d+|\d{12,}|\d+[eE]\d+)$"
+UNSAFE_START = re.compile(rf"'|{FORMULA_START}|{LOSSY_NUMBER}")
 # A spreadsheet whose list separator is not the comma also starts a cell inside a value.
-UNSAFE_POSITION = re.compile(
-    rf"^(?='|{FORMULA_START}|{LOSSY_NUMBER})|(?<=[;\t\r\n])(?={FORMULA_START})"
-)
+SEPARATOR_BEFORE_FORMULA = re.compile(rf"[;\t\r\n](?={FORMULA_START})")
 
 
 class Export(Enum):
@@ -48,7 +47,8 @@ def write_export(session: Session, event: Event, export: Export, file: IO[bytes]
 
 def escape_cell(text: str) -> str:
     """Insert an apostrophe where a spreadsheet would evaluate a formula or alter a number."""
-    return UNSAFE_POSITION.sub("'", text)
+    escaped_text = SEPARATOR_BEFORE_FORMULA.sub(lambda separator: f"{separator[0]}'", text)
+    return f"'{escaped_text}" if UNSAFE_START.match(text) else escaped_text
 
 
 def _format_cell(value: str | datetime | None, time_zone: ZoneInfo) -> str:
