@@ -7,6 +7,8 @@ import { getCodeSuffix } from './ticketCodes';
 /** An ISO 8601 timestamp, or milliseconds since the Unix epoch. */
 type Time = string | number;
 
+const TIME_OPTIONS = { hour: 'numeric', minute: '2-digit' } as const;
+
 const countFormat = new Intl.NumberFormat();
 
 export function formatCount(count: number): string {
@@ -29,11 +31,11 @@ export function calculatePercent(value: number, total: number): number {
 
 // The date functions keep no formatter, because the device's time zone can change while the app runs.
 export function formatTime(time: Time): string {
-  return new Date(time).toLocaleTimeString(undefined, { timeStyle: 'short' });
+  return new Date(time).toLocaleTimeString(undefined, TIME_OPTIONS);
 }
 
 export function formatTimeWithSeconds(time: Time): string {
-  return new Date(time).toLocaleTimeString(undefined, { timeStyle: 'medium' });
+  return new Date(time).toLocaleTimeString(undefined, { ...TIME_OPTIONS, second: '2-digit' });
 }
 
 export function formatDay(time: Time): string {

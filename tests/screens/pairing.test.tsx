@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { HOUR_MS } from '../../frontend/constants/timing';
-import { renderApp } from '../support/renderApp';
+import { launchAppFromLink, renderApp } from '../support/renderApp';
 import { buildTickets } from '../support/scenario';
 import { setUpScreenScenarios } from '../support/screenScenario';
 import { respondWithError } from '../support/testNetwork';
 
-const { getServer, createEvent, createDevice, renderScanner } = setUpScreenScenarios();
+const { getServer, createEvent, createDevice, createPairedDevice, renderScanner } =
+  setUpScreenScenarios();
 
 async function renderPairing(config = {}) {
   const event = await createEvent(buildTickets(2));
@@ -208,5 +209,19 @@ describe('a pairing link', () => {
 
     expect(screen.getByText('North Gate')).toBeVisible();
     expect(screen.queryByLabelText('Device code')).toBeNull();
+  });
+
+  it('fills in the form when it starts the app', async () => {
+    await launchAppFromLink(createDevice(), buildLink('7K2M9QX4'));
+
+    expect(screen.getByLabelText('Device code')).toHaveDisplayValue('7K2M9QX4');
+  });
+
+  it('opens the scanner when it starts a paired app', async () => {
+    const { device } = await createPairedDevice();
+
+    await launchAppFromLink(device, buildLink('7K2M9QX4'));
+
+    expect(screen.getByText('North Gate')).toBeVisible();
   });
 });

@@ -11,6 +11,18 @@ jest.mock('../../frontend/routes', () => ({
     .requireContext(`${__dirname}/../../frontend/app`),
 }));
 
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// The app manifest, which holds the link scheme, does not exist under Jest.
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  getLinkingURL: jest.fn(),
+  createURL: (path: string) => `gateline://${path}`,
+}));
+
 // jest-expo installs a fetch that sends nothing, and stream classes that Node's fetch rejects.
 const NETWORK_GLOBAL_NAMES = [
   'fetch',

@@ -1,20 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { BackHandler, Linking } from 'react-native';
+import { getLinkingURL } from 'expo-linking';
+import { BackHandler, Linking, Platform } from 'react-native';
 
 import { GatelineApp } from '../../frontend/GatelineApp';
 import type { Settings } from '../../frontend/types/settings';
 import type { TestDevice } from './testDevice';
-
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
-
-// The app manifest, which holds the link scheme, does not exist under Jest.
-jest.mock('expo-linking', () => ({
-  ...jest.requireActual('expo-linking'),
-  createURL: (path: string) => `gateline://${path}`,
-}));
 
 export type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
 
@@ -80,5 +70,13 @@ export async function renderApp(device: TestDevice, settings: Partial<Settings> 
 export async function restartApp(device: TestDevice) {
   screen.unmount();
   await device.killApp();
+  return renderApp(device);
+}
+
+/** Starts the app as a tap on `url` does while the app is not running. */
+export function launchAppFromLink(device: TestDevice, url: string) {
+  // Expo Router asks expo-linking on iOS, and React Native on Android.
+  const mock = Platform.OS === 'ios' ? getLinkingURL : Linking.getInitialURL;
+  jest.mocked(mock).mockReturnValueOnce(url);
   return renderApp(device);
 }

@@ -1,8 +1,6 @@
-import { useState } from 'react';
-
 import { SCANNING_GRACE_PERIOD_MS } from '../../constants/timing';
 import { useSyncStore } from '../../hooks/useStores';
-import type { SyncOutcome } from '../../types/sync';
+import { useSyncNow } from '../../hooks/useSyncNow';
 import { formatDuration, formatQuantity } from '../../utils/formatting';
 import { SyncOutcomeNotice } from '../sync/SyncOutcomeNotice';
 import { Button, StateMessage } from '../ui';
@@ -10,15 +8,8 @@ import { openPinEntry } from './navigation';
 
 export function EventEnded() {
   const admittedCount = useSyncStore((state) => state.scanCounts.admittedCount);
-  const isSyncingNow = useSyncStore((state) => state.isSyncingNow);
-  const syncNow = useSyncStore((state) => state.syncNow);
-  const [outcome, setOutcome] = useState<SyncOutcome | null>(null);
+  const { isSyncing, outcome, startSync } = useSyncNow();
   const people = formatQuantity(admittedCount, 'person', 'people');
-
-  async function handleSync(): Promise<void> {
-    setOutcome(null);
-    setOutcome(await syncNow());
-  }
 
   return (
     <StateMessage
@@ -28,7 +19,7 @@ export function EventEnded() {
       message={`Scanning closed ${formatDuration(SCANNING_GRACE_PERIOD_MS)} after the event. ${people} came in through this device.`}
     >
       {outcome && <SyncOutcomeNotice outcome={outcome} />}
-      <Button label="Sync now" isBusy={isSyncingNow} onPress={handleSync} />
+      <Button label="Sync now" isBusy={isSyncing} onPress={startSync} />
       <Button
         label="Unpair"
         variant="secondary"
