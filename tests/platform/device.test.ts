@@ -8,10 +8,7 @@ import { createKeepAwake } from '../../frontend/services/platform/keepAwake';
 jest.mock('expo-application', () => ({ nativeApplicationVersion: '2.3.4' }));
 jest.mock('expo-battery', () => ({ getBatteryLevelAsync: jest.fn() }));
 jest.mock('expo-crypto', () => jest.requireActual('./mocks/expoCrypto'));
-jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: jest.fn(async () => {}),
-  deactivateKeepAwake: jest.fn(async () => {}),
-}));
+jest.mock('expo-keep-awake', () => jest.requireActual('./mocks/expoKeepAwake'));
 
 describe('device information', () => {
   it('has the version of the installed app', () => {
