@@ -33,8 +33,11 @@ def read_text_tables(path: Path) -> list[Table]:
 
 
 def _transcode_to_utf8(path: Path) -> bytes:
-    # Random ticket codes exceed the default noise threshold, which is tuned for prose.
-    match = from_path(path, cp_isolation=ENCODINGS, threshold=1, preemptive_behaviour=False).best()
+    # The library rates how much a sample resembles prose, and on codes and names that rating can
+    # prefer Windows-1252 to valid UTF-8. An empty sample leaves the choice to which one decodes.
+    match = from_path(
+        path, cp_isolation=ENCODINGS, steps=1, chunk_size=0, preemptive_behaviour=False
+    ).best()
     if match is None:
         raise InvalidInputError(
             "unsupported_file", "The file is not readable text. Save it as CSV (UTF-8) or XLSX."

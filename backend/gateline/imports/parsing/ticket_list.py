@@ -12,7 +12,7 @@ from gateline.imports.parsing.codes import check_precision, parse_code
 from gateline.imports.parsing.files import open_tables
 from gateline.imports.parsing.header import Header, find_header
 from gateline.imports.parsing.statuses import StatusParser
-from gateline.imports.parsing.table import Row, is_empty
+from gateline.imports.parsing.table import Row
 from gateline.imports.parsing.text import normalize_text, quote_value
 from gateline.imports.schemas import ImportColumns, ImportOptions
 from gateline.tickets.models import TicketStatus
@@ -92,12 +92,14 @@ def _parse_tickets(header: Header, options: ImportOptions) -> Iterator[ListedTic
 
 
 def _read_ticket_rows(header: Header) -> Iterator[tuple[int, Row]]:
-    """Yield the numbered rows below the header, padded to its width."""
+    """Yield the numbered rows that have a value in a ticket's columns, padded to full width."""
+    indexes = header.columns.indexes
     rows = header.table.read_rows_below(header.row_number)
     for row_number, row in enumerate(rows, start=header.row_number + 1):
+        padded_row = row + [""] * (len(header.cells) - len(row))
         # Concatenated exports repeat the header.
-        if not is_empty(row) and row != header.cells:
-            yield row_number, row + [""] * (len(header.cells) - len(row))
+        if _join_cells(padded_row, indexes).strip() and row != header.cells:
+            yield row_number, padded_row
 
 
 def _join_cells(row: Row, indexes: list[int]) -> str:

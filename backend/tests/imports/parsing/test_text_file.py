@@ -18,6 +18,7 @@ VARIANTS = {
     "CR": TEXT.replace("\n", "\r"),
     "no final line end": TEXT.rstrip(),
     "empty rows": TEXT.replace("\n", "\n,,\n  \n"),
+    "totals row": "code,name,type,price\nA1,Chloé Öberg,Floor,5\nB2,Luz Peña,Lounge,9\n,,,14\n",
     "title rows": '"Autumn" gala; guests\n\n' + TEXT,
     "export details": "Code,GALA27\nExported,today\n" + TEXT,
     "repeated header": TEXT.replace("B2", "code,name,type\nB2"),
@@ -36,6 +37,15 @@ def test_variant_reads_like_clean_file(read_text, text):
 @pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16", "cp1252"])
 def test_decodes_encoding(tmp_path, encoding):
     assert read_tickets(write_text_file(tmp_path, TEXT, encoding)) == TICKETS
+
+
+@pytest.mark.parametrize(
+    ("name", "encoding"), [("蛋淡惊黎" * 4, "utf-8"), ("ÉÀÇ ßÞÿ «œ»", "cp1252")]
+)
+def test_decodes_text_that_does_not_resemble_prose(tmp_path, name, encoding):
+    path = write_text_file(tmp_path, f"Été\ncode,name\n{'Qm4k+Tr8/' * 20},{name}\n", encoding)
+
+    assert read_tickets(path)[0][1] == name
 
 
 def test_reads_row_that_omits_trailing_values(read_text):
