@@ -5,6 +5,7 @@ import { HOUR_MS, MINUTE_MS } from '../../frontend/constants/timing';
 import type { CameraPermission } from '../../frontend/types/dependencies';
 import type { ControlStore, PreviewControls } from './controls';
 import { PanelSection, SelectField, SwitchField } from './fields';
+import { MemoryServerSection } from './MemoryServerSection';
 import { PairingSection } from './PairingSection';
 import { TicketSection } from './TicketSection';
 import { useDemoSummary } from './useDemoSummary';
@@ -58,7 +59,7 @@ export function ControlPanel({ store, onRestart }: ControlPanelProps): ReactElem
   const presentCode = (presentedCode: string) => store.setState({ presentedCode });
 
   return (
-    <aside className="control-panel" aria-label="Dev panel">
+    <>
       <h1>Gateline dev panel</h1>
       {demo && <PairingSection demo={demo} onPresent={presentCode} />}
       <TicketSection demo={demo} onPresent={presentCode} />
@@ -79,6 +80,7 @@ export function ControlPanel({ store, onRestart }: ControlPanelProps): ReactElem
           onChange={changePermission}
         />
       </PanelSection>
-    </aside>
+      {demo?.faultsUrl && <MemoryServerSection faultsUrl={demo.faultsUrl} />}
+    </>
   );
 }

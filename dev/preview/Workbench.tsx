@@ -17,6 +17,12 @@ export function Workbench(): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [store, setStore] = useState<ControlStore>();
 
+  function restartApp(): void {
+    // The store belongs to the frame's document, and ends with it.
+    setStore(undefined);
+    frameRef.current?.contentWindow?.location.replace('/');
+  }
+
   return (
     <main className="workbench">
       <iframe
@@ -27,12 +33,9 @@ export function Workbench(): ReactElement {
         allow="autoplay; camera"
         onLoad={({ currentTarget }) => setStore(currentTarget.contentWindow?.previewControls)}
       />
-      {store && (
-        <ControlPanel
-          store={store}
-          onRestart={() => frameRef.current?.contentWindow?.location.replace('/')}
-        />
-      )}
+      <aside className="control-panel" aria-label="Dev panel">
+        {store && <ControlPanel store={store} onRestart={restartApp} />}
+      </aside>
     </main>
   );
 }

@@ -24,6 +24,14 @@
   outline: 6px solid #232a35;
 }
 
+/* On a laptop the frame is scaled to fit, and the app inside keeps its size. */
+@media (height < 892px) {
+  .phone-frame {
+    margin: -84px -39px;
+    scale: 0.8;
+  }
+}
+
 .control-panel {
   flex: 0 1 700px;
   columns: 320px;
@@ -46,6 +54,7 @@
 
 .control-panel section {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 8px;
   margin-bottom: 16px;
   padding: 16px;
