@@ -11,6 +11,8 @@ export const demoSummarySchema = z.object({
   /** For each result, codes that give it at the first device's gate. */
   samples: z.array(z.object({ label: z.string(), codes: z.array(z.string()) })),
   monitor: z.object({ url: z.string(), key: z.string() }).optional(),
+  /** Present only with the in-memory server. */
+  faultsUrl: z.string().optional(),
 });
 
 export type DemoSummary = z.infer<typeof demoSummarySchema>;
