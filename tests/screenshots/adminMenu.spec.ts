@@ -64,18 +64,25 @@ test('gate, settings and attendance', async ({ festival, festivalPhone: phone })
   await phone.setControls({ isStorageFull: false });
   await pressButton(page, 'Back');
 
-  await pressButton(page, 'Settings');
-  await captureScreen(page, 'settings');
-  await pressButton(page, 'Back');
-
   await pressButton(page, /^Attendance/);
   await expect(page.getByText(/Busiest/)).toBeVisible();
   await captureScreen(page, 'attendance');
   await phone.setControls({ hasNetwork: false });
   await captureScreen(page, 'attendance-offline');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Settings');
+  await captureScreen(page, 'settings');
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('Storage is full');
+    };
+  });
+  await page.getByRole('switch', { name: 'Sound' }).click();
+  await captureScreen(page, 'settings-save-failed');
 });
 
-test('an event without tickets', async ({ event, phone }) => {
+test('an event without tickets or gates', async ({ event, phone, server }) => {
   const { page } = phone;
   await phone.pair((await event.createDevice()).code);
   await openAdminMenu(page, event.pin);
@@ -88,6 +95,12 @@ test('an event without tickets', async ({ event, phone }) => {
 
   await pressButton(page, 'Scan log');
   await captureScreen(page, 'log-empty');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Gate & ticket types');
+  await server.query('DELETE FROM gate WHERE event_id = $1', [event.id]);
+  await expect(page.getByText('No gates yet')).toBeVisible();
+  await captureScreen(page, 'gate-empty');
 });
 
 test('a revoked device and an ended event', async ({ event, phone, server }) => {

@@ -47,8 +47,19 @@ test('lookup, bypass and scan log', async ({ festival, festivalPhone: phone }) =
 
   await pressButton(page, 'Scan log');
   await captureScreen(page, 'log');
-  await page.getByRole('radio', { name: 'Wrong event' }).click();
-  await captureScreen(page, 'log-no-match');
+
+  await page.route('**/scans/batch', async (route) => {
+    const response = await route.fetch();
+    const { results, tickets } = await response.json();
+    results[0] = { ...results[0], status: 'rejected', error: 'scannedAt is out of range' };
+    await route.fulfill({ response, json: { results, tickets } });
+  });
+  await phone.setControls({ hasNetwork: true });
+  await expect(page.getByText('Failed')).toBeVisible();
+  await captureScreen(page, 'log-failed');
+  await captureScreen(page, 'log-no-match', () =>
+    page.getByRole('radio', { name: 'Wrong event' }).click(),
+  );
 });
 
 test('long and non-Latin names', async ({ phone, server }) => {

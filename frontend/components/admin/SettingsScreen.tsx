@@ -92,7 +92,7 @@ export function SettingsScreen() {
           />
         </ListGroup>
         <Text variant="caption" color="textMuted">
-          Set the scanner to type each code and then press Enter.
+          Set the scanner to send Enter after each code.
         </Text>
       </Group>
     </Screen>

@@ -55,7 +55,7 @@ export function BypassScreen({ pairing }: { pairing: Pairing }) {
               icon="trash-outline"
               tone="warning"
               title="Discard this bypass?"
-              message="It is not logged yet, and what you typed will be lost."
+              message="What you typed will be lost."
             >
               <Button label="Keep editing" onPress={() => setBlockedAction(null)} />
               <Button

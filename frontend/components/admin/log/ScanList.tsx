@@ -28,7 +28,7 @@ function EmptyLog({ result }: { result?: ScanResult }) {
       title={result ? 'No scans with this result' : 'No scans yet'}
       message={
         result
-          ? 'Choose All to see every scan on this device.'
+          ? 'Choose All to see every scan.'
           : 'Every scan and bypass on this device is listed here.'
       }
     />

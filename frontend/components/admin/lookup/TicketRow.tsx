@@ -1,9 +1,13 @@
-import { StyleSheet, Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText, useWindowDimensions } from 'react-native';
 
-import { colors } from '../../../theme';
+import { colors, tones } from '../../../theme';
 import { splitByMatches } from '../../../utils/searchHighlight';
 import { Badge, Row, Text, TouchableRow } from '../../ui';
 import type { TicketSummary } from './ticketSummary';
+
+/** From this text size on, a badge would leave too little width for a name. */
+const STACKED_FONT_SCALE = 1.4;
+const WORD_JOINER = '\u2060';
 
 interface TicketRowProps {
   summary: TicketSummary;
@@ -23,6 +27,7 @@ function highlightMatches(text: string, query: string) {
 
 export function TicketRow({ summary, query = '', onPress }: TicketRowProps) {
   const { title, ticketTypeName, codeSuffix, state } = summary;
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
   const content = {
     label: [title, ticketTypeName, codeSuffix, state.label].join(', '),
     title: highlightMatches(title, query),
@@ -30,11 +35,16 @@ export function TicketRow({ summary, query = '', onPress }: TicketRowProps) {
       <>
         {`${ticketTypeName} · `}
         <Text variant="codeSmall" color="textMuted">
-          {highlightMatches(codeSuffix, query)}
+          {highlightMatches(codeSuffix.replace('…', `…${WORD_JOINER}`), query)}
         </Text>
+        {isStacked && (
+          <Text variant="captionStrong" style={{ color: tones[state.tone].foreground }}>
+            {`\n${state.label}`}
+          </Text>
+        )}
       </>
     ),
-    trailing: <Badge label={state.label} tone={state.tone} />,
+    trailing: !isStacked && <Badge label={state.label} tone={state.tone} />,
   };
   return onPress ? <TouchableRow {...content} onPress={() => onPress()} /> : <Row {...content} />;
 }

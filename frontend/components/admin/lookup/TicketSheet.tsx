@@ -29,7 +29,7 @@ export function TicketSheet({ ticket, pairing, onAdmit, onBypass, onClose }: Tic
           </Text>
           <Badge label={state.label} tone={state.tone} />
         </View>
-        <View style={[styles.line, styles.wrapping]}>
+        <View style={styles.line}>
           {ticketType && <TicketTypeChip ticketType={ticketType} />}
           <Text variant="codeSmall" color="textMuted">
             {codeSuffix}
@@ -55,7 +55,6 @@ export function TicketSheet({ ticket, pairing, onAdmit, onBypass, onClose }: Tic
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm, paddingBottom: spacing.md },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  wrapping: { flexWrap: 'wrap' },
-  title: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -9,7 +9,7 @@ import { sizes, spacing } from '../../../theme';
 import type { Pairing } from '../../../types/pairing';
 import { formatDuration, formatQuantity } from '../../../utils/formatting';
 import { findSelectedGate } from '../../../utils/pairingState';
-import { Button, ListGroup, MenuRow, Notice, Screen, Text } from '../../ui';
+import { Badge, Button, ListGroup, MenuRow, Notice, Screen, Text } from '../../ui';
 import { AttendanceCard } from './AttendanceCard';
 import { SyncNowRow } from './SyncNowRow';
 import { UnpairSheet } from './UnpairSheet';
@@ -60,7 +60,8 @@ export function AdminMenuScreen({ pairing, startsWithUnpair }: AdminMenuScreenPr
           <MenuRow
             icon="link-outline"
             title="Pair again"
-            subtitle="Device unpaired. Its scans are kept."
+            subtitle="Device unpaired, scans kept"
+            trailing={<Badge label="Needed" tone="danger" />}
             onPress={() => router.navigate('/admin/pair-again')}
           />
         </ListGroup>

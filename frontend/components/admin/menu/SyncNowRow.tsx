@@ -1,4 +1,5 @@
 import max from 'lodash/max';
+import upperFirst from 'lodash/upperFirst';
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -13,16 +14,14 @@ import { SyncOutcomeNotice } from '../../sync/SyncOutcomeNotice';
 import { Badge, MenuRow, ProgressBar } from '../../ui';
 
 function describeBacklog(counts: ScanCounts, pairing: Pairing, nowMs: number): string {
-  const { pendingCount, failedCount, unsyncedCount } = counts;
+  const { pendingCount, failedCount } = counts;
   const syncedAt = max([pairing.lastFullSyncAt, pairing.lastDeltaSyncAt, pairing.lastUploadAt]);
-  return [
-    unsyncedCount === 0 && 'None pending',
+  const parts = [
     pendingCount > 0 && `${formatCount(pendingCount)} pending`,
     failedCount > 0 && `${formatCount(failedCount)} failed`,
     syncedAt && `last synced ${formatRecentTime(syncedAt, nowMs)}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ];
+  return upperFirst(parts.filter(Boolean).join(' · '));
 }
 
 function describeProgress(pendingCount: number): string {

@@ -6,9 +6,23 @@ import { useAppContext } from '../../../hooks/useAppContext';
 import { usePairingStore, useSyncStore } from '../../../hooks/useStores';
 import { useSyncNow } from '../../../hooks/useSyncNow';
 import type { Pairing } from '../../../types/pairing';
+import type { SyncOutcome } from '../../../types/sync';
 import { formatQuantity } from '../../../utils/formatting';
+import { SYNC_FAILURE_NOTICES } from '../../sync/syncNotices';
 import { SyncOutcomeNotice } from '../../sync/SyncOutcomeNotice';
-import { Button, Notice, Sheet, StateMessage } from '../../ui';
+import { Button, Notice, Sheet, StateMessage, type NoticeContent } from '../../ui';
+
+function describeLoss(unsyncedCount: number, hasTriedSync: boolean): string {
+  const [subject, object] = unsyncedCount === 1 ? ['It has', 'it'] : ['They have', 'them'];
+  const advice = hasTriedSync ? '' : ` Sync first to keep ${object}.`;
+  return `${subject} not reached the organizer yet.${advice}`;
+}
+
+/** Has no message, so that the buttons below it stay in place on a small phone. */
+function describeSyncFailure({ failure }: SyncOutcome): NoticeContent {
+  const { tone, icon, title } = SYNC_FAILURE_NOTICES[failure ?? 'unexpected'];
+  return { tone, icon, title };
+}
 
 export function UnpairSheet({ pairing, onClose }: { pairing: Pairing; onClose(): void }) {
   const { errorReporter } = useAppContext().dependencies;
@@ -43,18 +57,8 @@ export function UnpairSheet({ pairing, onClose }: { pairing: Pairing; onClose():
     router.navigate('/admin/pair-again');
   }
 
-  const notices = (
-    <>
-      {outcome && <SyncOutcomeNotice outcome={outcome} />}
-      {unpairState === 'failed' && (
-        <Notice
-          tone="danger"
-          icon="alert-circle-outline"
-          title="Could not unpair"
-          message="Nothing was removed. Try again."
-        />
-      )}
-    </>
+  const failureNotice = unpairState === 'failed' && (
+    <Notice tone="danger" icon="alert-circle-outline" title="Nothing was removed. Try again." />
   );
   return (
     <Sheet label="Unpair" onClose={onClose}>
@@ -64,13 +68,10 @@ export function UnpairSheet({ pairing, onClose }: { pairing: Pairing; onClose():
           icon="warning-outline"
           tone="danger"
           title={title}
-          message={
-            unsyncedCount === 1
-              ? 'It has not reached the organizer yet. Sync first to keep it.'
-              : 'They have not reached the organizer yet. Sync first to keep them.'
-          }
+          message={describeLoss(unsyncedCount, outcome !== null)}
         >
-          {notices}
+          {outcome && <Notice {...describeSyncFailure(outcome)} />}
+          {failureNotice}
           {pairing.isRevoked ? (
             <Button label="Pair again to sync" onPress={openPairAgain} />
           ) : (
@@ -92,7 +93,8 @@ export function UnpairSheet({ pairing, onClose }: { pairing: Pairing; onClose():
           title={title}
           message={`This removes ${pairing.event.name}, its tickets and the scan log from this device. Pairing again needs a device code.`}
         >
-          {notices}
+          {outcome && <SyncOutcomeNotice outcome={outcome} />}
+          {failureNotice}
           <Button label="Keep paired" variant="secondary" onPress={onClose} />
           {/* Last, so that a double tap lands on Cancel in the second prompt. */}
           <Button

@@ -33,7 +33,7 @@ export function PinScreen({ event, destination }: PinScreenProps) {
   const title = isLocked ? 'Keypad locked' : 'Supervisor PIN';
   const error = describeError(entry);
   const instruction = isLocked
-    ? `Too many wrong entries. Try again in ${entry.lockoutSeconds} s.`
+    ? `Too many wrong entries.${isCompact ? '\n' : ' '}Try again in ${entry.lockoutSeconds} s.`
     : `Enter the ${PIN_LENGTH}-digit event PIN`;
 
   useAnnouncement(error ?? title);
