@@ -30,7 +30,7 @@ export const gradients = {
   progress: [colors.accent, '#7B4DFF'],
   viewfinder: [colors.accent, '#9B7BFF', '#E63DAD'],
   /** From the screen edge toward the camera image. */
-  cameraScrim: ['#0F1115F2', '#0F1115CC', '#0F111500'],
+  cameraScrim: ['#0F1115F2', '#0F1115CC', '#0F111566', '#0F11151A', '#0F111500'],
 } as const;
 
 function createTone(foreground: string) {

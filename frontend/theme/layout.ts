@@ -35,7 +35,7 @@ export const sizes = {
   resultCircle: 152,
   brandMarkSmall: 36,
   brandMark: 72,
-  cameraScrim: 190,
+  cameraScrim: 220,
   viewfinder: 264,
   pinPrompt: 320,
   column: 560,

@@ -1,3 +1,4 @@
+import { differenceInHours } from 'date-fns/differenceInHours';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { isSameDay } from 'date-fns/isSameDay';
 
@@ -7,6 +8,7 @@ import { getCodeSuffix } from './ticketCodes';
 /** An ISO 8601 timestamp, or milliseconds since the Unix epoch. */
 type Time = string | number;
 
+const HOURS_PER_DAY = 24;
 const TIME_OPTIONS = { hour: 'numeric', minute: '2-digit' } as const;
 
 const countFormat = new Intl.NumberFormat();
@@ -53,11 +55,12 @@ export function formatRecentTime(time: Time, nowMs: number): string {
   return `${date}, ${formatTime(time)}`;
 }
 
+/** A range shorter than a day names one date, even across midnight. A longer one takes two lines. */
 export function formatTimeRange(start: Time, end: Time): string {
-  const endText = isSameDay(start, end)
-    ? formatTime(end)
-    : `${formatDay(end)} · ${formatTime(end)}`;
-  return `${formatDay(start)} · ${formatTime(start)} to ${endText}`;
+  const startText = `${formatDay(start)} · ${formatTime(start)}`;
+  return differenceInHours(end, start) < HOURS_PER_DAY
+    ? `${startText} to ${formatTime(end)}`
+    : `${startText}\nto ${formatDay(end)} · ${formatTime(end)}`;
 }
 
 /** Returns, for example, "12 minutes". The sign of `durationMs` is ignored. */

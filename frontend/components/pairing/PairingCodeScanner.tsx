@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useCameraAccess } from '../../hooks/useCameraAccess';
 import { useIsForeground } from '../../hooks/useIsForeground';
-import { colors, radii } from '../../theme';
 import { parsePairingLink, type PairingLink } from '../../utils/pairingInput';
 import { CameraBackground } from '../scanner/CameraBackground';
+import { CameraNotice } from '../scanner/CameraNotice';
 import { CameraUnavailable } from '../scanner/CameraUnavailable';
 import { Viewfinder } from '../scanner/Viewfinder';
-import { BackHeader, Button, Notice, Screen, type NoticeContent } from '../ui';
+import { BackHeader, Button, Screen, type NoticeContent } from '../ui';
 
 const NOTICES = {
   searching: {
@@ -59,7 +59,7 @@ export function PairingCodeScanner({
   }
 
   return (
-    <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+    <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
       <Screen
         header={<BackHeader title="Scan pairing code" onBack={onClose} />}
         background={
@@ -77,9 +77,7 @@ export function PairingCodeScanner({
         {hasCamera && (
           <>
             <Viewfinder />
-            <View style={styles.noticeBacking}>
-              <Notice {...NOTICES[noticeName]} />
-            </View>
+            <CameraNotice {...NOTICES[noticeName]} />
           </>
         )}
         <CameraUnavailable access={access} subject="pairing codes and tickets">
@@ -89,7 +87,3 @@ export function PairingCodeScanner({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  noticeBacking: { backgroundColor: colors.background, borderRadius: radii.field },
-});

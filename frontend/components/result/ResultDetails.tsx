@@ -60,7 +60,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  ticketType: { flexShrink: 1 },
+  // The suffix moves to its own line only when enlarged text makes it wider than the other half.
+  ticketType: { flexGrow: 1, flexBasis: '50%' },
   explanation: { marginTop: spacing.sm, paddingTop: spacing.md, borderTopWidth: sizes.border },
   emphasized: { fontFamily: fontFamilies.bold },
 });

@@ -52,7 +52,7 @@ export function ResultOverlay({ outcome, pairing, isReview, onDismiss }: ResultO
   return (
     <View
       testID="result-overlay"
-      aria-modal
+      accessibilityViewIsModal
       style={[StyleSheet.absoluteFill, { backgroundColor: resultStyle.fill }]}
     >
       <StatusBar style={resultStyle.statusBar} />

@@ -29,7 +29,7 @@ export function ScanFailureOverlay({ failure, onRetry }: ScanFailureOverlayProps
   useBackHandler(noop);
   useEffect(() => Keyboard.dismiss(), []);
   return (
-    <View aria-modal style={StyleSheet.absoluteFill}>
+    <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
       <FailureScreen {...FAILURE_TEXTS[failure]} onRetry={onRetry} />
     </View>
   );

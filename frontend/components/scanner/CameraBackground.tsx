@@ -16,12 +16,12 @@ export function CameraBackground(previewProps: CameraPreviewProps) {
       <Preview {...previewProps} />
       <LinearGradient
         colors={gradients.cameraScrim}
-        locations={[0, 0.6, 1]}
+        locations={[0, 0.5, 0.7, 0.88, 1]}
         style={{ height: insets.top + sizes.cameraScrim * fontScale }}
       />
       <LinearGradient
         colors={gradients.cameraScrim}
-        locations={[0, 0.3, 1]}
+        locations={[0, 0.25, 0.5, 0.75, 1]}
         start={{ x: 0, y: 1 }}
         end={{ x: 0, y: 0 }}
         style={{ height: insets.bottom + sizes.cameraScrim }}

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useScannerStore } from '../../hooks/useStores';
 import { colors, iconSizes, radii, resultStyles, sizes, spacing, tones } from '../../theme';
 import { formatTime } from '../../utils/formatting';
@@ -8,6 +9,7 @@ import { Icon, Text, Touchable } from '../ui';
 export function LastResultButton() {
   const scan = useScannerStore((state) => state.lastOutcome?.scan);
   const reviewLastOutcome = useScannerStore((state) => state.reviewLastOutcome);
+  const isCompact = useIsCompact();
   if (!scan) return null;
 
   const { label, icon, tone } = resultStyles[scan.result];
@@ -21,8 +23,8 @@ export function LastResultButton() {
       style={styles.button}
     >
       <Icon name={icon} size={iconSizes.xs} color={tones[tone].foreground} />
-      <Text variant="chip" numberOfLines={2} style={styles.label}>
-        {text}
+      <Text variant="chip" numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
+        {isCompact ? `Last: ${label}` : text}
       </Text>
     </Touchable>
   );
@@ -35,7 +37,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.pill,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.xs,
     paddingHorizontal: spacing.md,
     backgroundColor: colors.cameraControl,
     borderColor: colors.borderStrong,

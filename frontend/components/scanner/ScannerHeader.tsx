@@ -1,9 +1,14 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { spacing } from '../../theme';
 import type { TicketType } from '../../types/api';
 import { Chip, IconButton, Text, TicketTypeChip } from '../ui';
 import { openPinEntry } from './navigation';
+
+const SHORT_GATE_NAME_MAX_LENGTH = 16;
+/** With more chips than this, some are probably scrolled out of view, so their count leads. */
+const VISIBLE_CHIP_COUNT = 3;
 
 interface ScannerHeaderProps {
   eventName: string;
@@ -13,14 +18,16 @@ interface ScannerHeaderProps {
 }
 
 export function ScannerHeader({ eventName, gateName, ticketTypes }: ScannerHeaderProps) {
+  const isCompact = useIsCompact();
+  const isGateNameShort = gateName.length <= SHORT_GATE_NAME_MAX_LENGTH;
   return (
     <View style={styles.header}>
       <View style={styles.titleRow}>
         <View style={styles.titles}>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary" numberOfLines={isCompact ? 1 : 2}>
             {eventName}
           </Text>
-          <Text role="heading" variant="headline" numberOfLines={1}>
+          <Text role="heading" variant={isGateNameShort ? 'headline' : 'heading'} numberOfLines={2}>
             {gateName}
           </Text>
         </View>
@@ -39,6 +46,9 @@ export function ScannerHeader({ eventName, gateName, ticketTypes }: ScannerHeade
           style={styles.scroller}
           contentContainerStyle={styles.chips}
         >
+          {ticketTypes.length > VISIBLE_CHIP_COUNT && (
+            <Chip label={`${ticketTypes.length} types`} />
+          )}
           {ticketTypes.map((ticketType) => (
             <TicketTypeChip key={ticketType.id} ticketType={ticketType} />
           ))}
@@ -51,7 +61,7 @@ export function ScannerHeader({ eventName, gateName, ticketTypes }: ScannerHeade
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   titles: { flex: 1 },
   scroller: { marginHorizontal: -spacing.lg },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },

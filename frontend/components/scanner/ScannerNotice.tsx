@@ -1,9 +1,7 @@
-import { StyleSheet, View } from 'react-native';
-
 import { useSyncStore } from '../../hooks/useStores';
-import { colors, radii } from '../../theme';
 import { SYNC_FAILURE_NOTICES } from '../sync/syncNotices';
-import { Chevron, Notice, Touchable } from '../ui';
+import { Chevron, Touchable } from '../ui';
+import { CameraNotice } from './CameraNotice';
 import { openPinEntry } from './navigation';
 
 /** The most urgent problem that does not stop scanning. */
@@ -17,33 +15,26 @@ export function ScannerNotice({ isRevoked }: { isRevoked: boolean }) {
       <Touchable
         label={`${SYNC_FAILURE_NOTICES.revoked.title}. ${message}`}
         onPress={() => openPinEntry('pair-again')}
-        style={styles.backing}
       >
-        <Notice {...SYNC_FAILURE_NOTICES.revoked} message={message} trailing={<Chevron />} />
+        <CameraNotice {...SYNC_FAILURE_NOTICES.revoked} message={message} trailing={<Chevron />} />
       </Touchable>
     );
   }
-  if (hasTickets && !isStorageFull) return null;
+  if (isStorageFull) {
+    return (
+      <CameraNotice
+        {...SYNC_FAILURE_NOTICES.storage_full}
+        message="The ticket list cannot update. Free some space on this device."
+      />
+    );
+  }
+  if (hasTickets) return null;
   return (
-    <View style={styles.backing}>
-      {isStorageFull ? (
-        <Notice
-          {...SYNC_FAILURE_NOTICES.storage_full}
-          message="The ticket list cannot update. Free some space on this device."
-        />
-      ) : (
-        <Notice
-          tone="warning"
-          icon="ticket-outline"
-          title="This event has no tickets yet"
-          message="Stay online. They arrive as soon as the organizer adds them."
-        />
-      )}
-    </View>
+    <CameraNotice
+      tone="warning"
+      icon="ticket-outline"
+      title="This event has no tickets yet"
+      message="Stay online. They arrive as soon as the organizer adds them."
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  // A notice is translucent, and here it may lie over the camera image.
-  backing: { backgroundColor: colors.background, borderRadius: radii.field },
-});

@@ -2,6 +2,7 @@ import { useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { gradients, sizes, spacing } from '../../theme';
 
 const CORNERS_PATH = [
@@ -15,12 +16,13 @@ const CORNERS_PATH = [
 export function Viewfinder() {
   const gradientId = useId();
   const [availableSize, setAvailableSize] = useState(0);
+  const isCompact = useIsCompact();
   const size = Math.min(sizes.viewfinder, availableSize);
   const [startColor, middleColor, endColor] = gradients.viewfinder;
   return (
     <View
       aria-hidden
-      style={styles.area}
+      style={[styles.area, !isCompact && styles.lowered]}
       onLayout={({ nativeEvent: { layout } }) =>
         setAvailableSize(Math.min(layout.width, layout.height))
       }
@@ -46,5 +48,7 @@ export function Viewfinder() {
 
 const styles = StyleSheet.create({
   area: { flex: 1, alignItems: 'center', justifyContent: 'center', margin: spacing.md },
+  // The controls below are taller than the header. This centres the corners on the camera image.
+  lowered: { marginTop: sizes.control },
   corners: { position: 'absolute' },
 });

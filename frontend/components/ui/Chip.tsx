@@ -7,13 +7,15 @@ import { Text } from './Text';
 interface ChipProps {
   label: string;
   dotColor?: string;
+  /** Wraps a long label. Otherwise it is cut to one line. */
+  isMultiline?: boolean;
 }
 
-export function Chip({ label, dotColor }: ChipProps) {
+export function Chip({ label, dotColor, isMultiline = false }: ChipProps) {
   return (
     <View style={styles.chip}>
       {dotColor ? <View style={[styles.dot, { backgroundColor: dotColor }]} /> : null}
-      <Text variant="chip" numberOfLines={1} style={styles.label}>
+      <Text variant="chip" numberOfLines={isMultiline ? undefined : 1} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -29,7 +31,12 @@ export function TicketTypeChips({ ticketTypes }: { ticketTypes: readonly TicketT
   return (
     <View style={styles.list}>
       {ticketTypes.map((ticketType) => (
-        <TicketTypeChip key={ticketType.id} ticketType={ticketType} />
+        <Chip
+          key={ticketType.id}
+          label={ticketType.name}
+          dotColor={ticketType.colour}
+          isMultiline
+        />
       ))}
     </View>
   );
@@ -44,6 +51,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm - spacing.xxs,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.control,
   },

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../theme';
 import { Text } from './Text';
@@ -21,6 +21,11 @@ export function ChoicePills<Value>({
   onChange,
   isScrollable = false,
 }: ChoicePillsProps<Value>) {
+  // Equal widths, with a minimum that follows the text size so that enlarged pills wrap.
+  const sharedPill = [
+    styles.sharedPill,
+    { minWidth: sizes.pill * useWindowDimensions().fontScale },
+  ];
   const pills = (
     <View
       role="radiogroup"
@@ -37,7 +42,7 @@ export function ChoicePills<Value>({
             aria-checked={isSelected}
             hitSlop={spacing.xs}
             onPress={() => onChange(option.value)}
-            style={[styles.pill, !isScrollable && styles.sharedPill, isSelected && styles.selected]}
+            style={[styles.pill, !isScrollable && sharedPill, isSelected && styles.selected]}
           >
             <Text variant="captionStrong" color={isSelected ? 'textOnAccent' : 'textPrimary'}>
               {option.label}
@@ -65,10 +70,10 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md + spacing.xxs,
     borderRadius: radii.pill,
     backgroundColor: colors.control,
   },
-  sharedPill: { flexGrow: 1, minWidth: sizes.pill, paddingHorizontal: spacing.sm },
+  sharedPill: { flex: 1, paddingHorizontal: 0 },
   selected: { backgroundColor: colors.selected },
 });

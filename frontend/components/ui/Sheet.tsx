@@ -34,7 +34,7 @@ export function Sheet({ label, onClose, children }: SheetProps) {
   return (
     <View
       role="dialog"
-      aria-modal
+      accessibilityViewIsModal
       aria-label={label}
       onAccessibilityEscape={onClose}
       style={StyleSheet.absoluteFill}
