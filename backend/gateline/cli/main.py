@@ -2,13 +2,14 @@ import typer
 
 from gateline.cli import devices, events, gates, reports, ticket_types, tickets
 from gateline.cli.errors import ErrorReportingGroup
-from gateline.cli.output import print_message
+from gateline.cli.output import configure_stdout, print_message
 from gateline.core.migrations import apply_migrations
 from gateline.core.settings import DatabaseSettings, load_settings
 
 app = typer.Typer(
     cls=ErrorReportingGroup,
     help="Run events on a Gateline server.",
+    callback=configure_stdout,
     no_args_is_help=True,
     add_completion=False,
     # Local variables can hold ticket codes, holder names and keys.

@@ -1,6 +1,8 @@
 """Terminal output. Results go to stdout and messages to stderr, so that scripts can capture ids."""
 
+import io
 import re
+import sys
 from collections.abc import Iterable, Sequence
 
 from rich import box
@@ -13,6 +15,12 @@ from rich.text import Text
 UNSAFE_CHARACTERS = re.compile("[\x00-\x1f\x7f-\x9f\u202a-\u202e\u2066-\u2069]")
 # Piped output has no width to fit, and a wrapped row cannot be filtered by line.
 PIPED_OUTPUT_WIDTH = 10_000
+
+
+def configure_stdout() -> None:
+    """Escape the characters that stdout's encoding lacks, as Python does for stderr."""
+    if isinstance(sys.stdout, io.TextIOWrapper):
+        sys.stdout.reconfigure(errors="backslashreplace")
 
 
 def escape_text(value: str, style: str = "") -> Text:

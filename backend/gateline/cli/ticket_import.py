@@ -1,3 +1,4 @@
+import json
 from pathlib import Path
 from typing import Annotated
 
@@ -72,7 +73,7 @@ def import_tickets(
         result = import_ticket_list(session, event, ticket_list, options)
 
     if as_json:
-        print_result(result.model_dump_json(by_alias=True))
+        print_result(json.dumps(result.model_dump(by_alias=True)))
     else:
         _print_import_result(result)
 

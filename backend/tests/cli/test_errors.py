@@ -3,6 +3,9 @@ import subprocess
 import sysconfig
 from pathlib import Path
 
+from typer.testing import CliRunner
+
+from gateline.cli.main import app
 from tests import factories
 from tests.databases import build_database_url, create_temporary_database
 
@@ -62,3 +65,9 @@ def test_error_message_is_not_read_as_markup_or_terminal_escape(run_command, eve
     result = run_command("gates", "delete", event.id, "[/bold]\x1b[2J", exit_code=1)
 
     assert '"[/bold]\ufffd[2J"' in result.stderr
+
+
+def test_text_outside_output_encoding_is_escaped(session):
+    factories.create_event(session, name="Fête")
+
+    assert r"F\xeate" in CliRunner(charset="ascii").invoke(app, ["events", "list"]).stdout
