@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { TestServer } from '../support/server';
 import { createOccurrenceCounter } from './occurrences';
@@ -14,6 +15,7 @@ import { runWorkload, type WorkloadOptions } from './workload';
 
 /** Every sixth device is at the VIP gate. */
 const DEVICES_PER_VIP_DEVICE = 6;
+const SNAPSHOT_INTERVAL_MS = 1000;
 
 export interface SimulationOptions extends WorkloadOptions {
   deviceCount: number;
@@ -34,6 +36,27 @@ async function drainDevice(device: SimulatedDevice, signal: AbortSignal) {
     if (failedCount > 0) await sync.syncNow();
     return unsyncedCount === 0;
   }, signal);
+}
+
+/** After the timeout it returns the snapshot as it is, so that the oracle names the differences. */
+async function awaitConvergence(
+  server: TestServer,
+  devices: SimulatedDevice[],
+  history: History,
+  { signal, convergenceTimeoutMs }: SimulationOptions,
+) {
+  // Node 20 garbage-collects an AbortSignal.timeout that only AbortSignal.any refers to.
+  const timeout = new AbortController();
+  setTimeout(() => timeout.abort(), convergenceTimeoutMs).unref();
+  const stopSignal = AbortSignal.any([signal, timeout.signal]);
+  await Promise.all(devices.map((device) => drainDevice(device, stopSignal)));
+
+  while (true) {
+    const snapshot = await readSnapshot(server, devices);
+    signal.throwIfAborted();
+    if (stopSignal.aborted || checkConvergence(history, snapshot).length === 0) return snapshot;
+    await sleep(SNAPSHOT_INTERVAL_MS);
+  }
 }
 
 /** Runs the workload against `server`, which must hold no other event, and returns the evidence. */
@@ -63,15 +86,7 @@ export async function runSimulation(server: TestServer, options: SimulationOptio
     while (devices.length < options.deviceCount) await addDevice(devices.length + 1);
     await runWorkload(options, { organizer, history, counter }, devices);
 
-    // After the timeout the snapshot is returned as it is, so that the oracle names the differences.
-    const timeout = AbortSignal.any([signal, AbortSignal.timeout(options.convergenceTimeoutMs)]);
-    await Promise.all(devices.map((device) => drainDevice(device, timeout)));
-    await pollUntil(
-      async () => checkConvergence(history, await readSnapshot(server, devices)).length === 0,
-      timeout,
-    );
-
-    const snapshot = await readSnapshot(server, devices);
+    const snapshot = await awaitConvergence(server, devices, history, options);
     const conflicts = snapshot.serverScans.filter((scan) => scan.conflict);
     counter.addCount('conflicts flagged', conflicts.length);
     return { history, snapshot, counter, reportedErrors };
