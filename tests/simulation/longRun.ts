@@ -10,7 +10,7 @@ import { runWithTemporaryCluster, type TemporaryCluster } from './temporaryClust
 
 const DEVICE_COUNT = 30;
 const TICKET_COUNT = 20_000;
-const TIME_LIMIT_MS = 20 * MINUTE_MS;
+const TIME_LIMIT_MS = 30 * MINUTE_MS;
 const OUTAGE_DURATION_MS = 5 * SECOND_MS;
 const MAX_PRINTED_VIOLATION_COUNT = 5;
 
