@@ -5,19 +5,12 @@ import { impactAsync } from 'expo-haptics';
 import { Platform, Vibration } from 'react-native';
 
 import { createFeedback } from '../../frontend/services/platform/feedback';
+import { resultStyles } from '../../frontend/theme';
 
 jest.mock('expo-audio', () => jest.requireActual('./mocks/expoAudio'));
 jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(), ImpactFeedbackStyle: {} }));
 
-const RESULTS = [
-  'VALID',
-  'ALREADY_USED',
-  'WRONG_TYPE',
-  'NOT_FOUND',
-  'WRONG_EVENT',
-  'VOID',
-  'BYPASS_ADMITTED',
-];
+const RESULTS = Object.keys(resultStyles);
 const TONE_DIRECTORY = path.join(__dirname, '../../frontend/assets/tones');
 
 const reportError = jest.fn();
