@@ -13,7 +13,6 @@ from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 
 from gateline.core import router as health
-from gateline.core.database import POOL_SIZE
 from gateline.core.error_handlers import add_error_handlers
 from gateline.core.middleware import RequestLimitMiddleware, ResponseMiddleware
 from gateline.core.schemas import ErrorResponse
@@ -40,6 +39,8 @@ ROUTERS = (
 )
 
 GZIP_LEVEL = 1
+# Above the size of a ticket page, which compresses faster than a thread switch.
+GZIP_THREAD_MIN_BYTES = 512 * 1024
 
 
 def create_app(cors_origins: Sequence[str] = ()) -> FastAPI:
@@ -62,12 +63,13 @@ def create_app(cors_origins: Sequence[str] = ()) -> FastAPI:
             ),
             Middleware(ResponseMiddleware),
             Middleware(RequestLimitMiddleware),
-            Middleware(GZipMiddleware, compresslevel=GZIP_LEVEL),
+            Middleware(
+                GZipMiddleware, compresslevel=GZIP_LEVEL, thread_minimum_size=GZIP_THREAD_MIN_BYTES
+            ),
         ],
     )
     app.state.broadcaster = ChangeBroadcaster()
     app.state.pairing_rate_limiter = PairingRateLimiter()
-    app.state.session_semaphore = asyncio.Semaphore(POOL_SIZE)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

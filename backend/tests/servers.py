@@ -8,7 +8,7 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
 
-import httpx
+import httpx2
 
 WAIT_TIMEOUT_SECONDS = 60
 POLL_INTERVAL_SECONDS = 0.02
@@ -17,7 +17,7 @@ POLL_INTERVAL_SECONDS = 0.02
 @dataclass
 class Server:
     url: str
-    client: httpx.Client
+    client: httpx2.Client
     log_path: Path
 
     def read_log(self):
@@ -45,7 +45,7 @@ def start_server(*uvicorn_arguments, **environment):
     with (
         tempfile.TemporaryDirectory() as directory,
         open(Path(directory, "server.log"), "w") as log_file,
-        httpx.Client(base_url=url, timeout=WAIT_TIMEOUT_SECONDS, trust_env=False) as client,
+        httpx2.Client(base_url=url, timeout=WAIT_TIMEOUT_SECONDS, trust_env=False) as client,
         subprocess.Popen(
             [*command, *uvicorn_arguments],
             cwd=directory,

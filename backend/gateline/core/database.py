@@ -1,13 +1,13 @@
 """Connections and transactions. Service functions take a session and never commit it."""
 
-from collections.abc import AsyncIterator, Callable, Iterator
+from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from functools import cache
 from typing import Annotated, Any, Concatenate, ParamSpec, TypeVar, cast
 
+import anyio
 import psycopg
-from fastapi import Depends, Request
-from fastapi.concurrency import contextmanager_in_threadpool, run_in_threadpool
+from fastapi import Depends
 from psycopg.rows import DictRow, dict_row
 from sqlalchemy import URL, Engine, make_url
 from sqlmodel import Session, create_engine
@@ -15,8 +15,12 @@ from sqlmodel import Session, create_engine
 from gateline.core.settings import get_settings
 
 POOL_SIZE = 10
-POOL_OVERFLOW = 5
+POOL_OVERFLOW = 6
 POOL_TIMEOUT_SECONDS = 10
+# run_in_transaction, which serves paired devices, and SessionDep have separate shares of the pool,
+# so neither can starve the other. The remainder serves streamed exports and inline jobs.
+MAX_ASYNC_TRANSACTIONS = 8
+MAX_REQUEST_SESSIONS = 5
 
 # The keepalives detect a database host that vanished without closing the connection.
 CONNECTION_OPTIONS: dict[str, Any] = {
@@ -29,6 +33,8 @@ CONNECTION_OPTIONS: dict[str, Any] = {
 
 Params = ParamSpec("Params")
 ResultT = TypeVar("ResultT")
+
+transaction_limiter = anyio.CapacityLimiter(MAX_ASYNC_TRANSACTIONS)
 
 
 def parse_database_url(database_url: str) -> URL:
@@ -81,18 +87,16 @@ async def run_in_transaction(
         with begin_session() as session:
             return function(session, *args, **kwargs)
 
-    return await run_in_threadpool(run_function)
+    return await anyio.to_thread.run_sync(run_function, limiter=transaction_limiter)
 
 
-async def provide_session(request: Request) -> AsyncIterator[Session]:
-    # Requests queue on the semaphore, not on the pool. Otherwise a burst fills the thread pool
-    # with requests that await a connection, and those that hold one cannot get a thread.
-    async with (
-        request.app.state.session_semaphore,
-        contextmanager_in_threadpool(begin_session()) as session,
-    ):
+def provide_session() -> Iterator[Session]:
+    with begin_session() as session:
         yield session
 
 
-# The "function" scope commits before the response is sent.
-SessionDep = Annotated[Session, Depends(provide_session, scope="function")]
+# The "function" scope commits before the response is sent. Without max_concurrency, a burst fills
+# the thread pool with requests that await a connection, and those that hold one get no thread.
+SessionDep = Annotated[
+    Session, Depends(provide_session, scope="function", max_concurrency=MAX_REQUEST_SESSIONS)
+]

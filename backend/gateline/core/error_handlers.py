@@ -41,7 +41,7 @@ async def handle_error(request: Request, error: Exception) -> Response:
         code=service_error.code, message=service_error.message, details=service_error.details
     )
     return Response(
-        ErrorResponse(error=content).model_dump_json(exclude_none=True),
+        ErrorResponse(error=content).model_dump_json(),
         status_code=service_error.status_code,
         headers=service_error.headers,
         media_type="application/json",

@@ -72,10 +72,12 @@ def describe_validation_error(error: ValidationError) -> str:
     )
 
 
+DATE_TIME_SCHEMA = WithJsonSchema({"type": "string", "format": "date-time"})
+TimestampText = Annotated[str, DATE_TIME_SCHEMA]
 Timestamp = Annotated[
     datetime,
     PlainSerializer(format_timestamp, return_type=str, when_used="json"),
-    WithJsonSchema({"type": "string", "format": "date-time"}),
+    DATE_TIME_SCHEMA,
 ]
 TimestampInput = Annotated[AwareDatetime, AfterValidator(normalize_timestamp)]
 
@@ -96,7 +98,9 @@ class ErrorDetail(CamelModel):
 class ErrorContent(CamelModel):
     code: str
     message: str
-    details: list[ErrorDetail] | SkipJsonSchema[None] = Field(default=None)
+    details: list[ErrorDetail] | SkipJsonSchema[None] = Field(
+        default=None, exclude_if=lambda details: details is None
+    )
 
 
 class ErrorResponse(CamelModel):

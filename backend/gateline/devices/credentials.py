@@ -30,10 +30,13 @@ def generate_pairing_code() -> str:
 
 def hash_pairing_code(code: str) -> str:
     """Hash `code` with a salt derived from SECRET_KEY, so that the hash can be indexed."""
-    hasher = pbkdf2_sha256.using(salt=derive_key("pairing-code"), rounds=PAIRING_CODE_HASH_ROUNDS)
+    hasher = pbkdf2_sha256.using(  # type: ignore[no-untyped-call]  # untyped in types-passlib
+        salt=derive_key("pairing-code"), rounds=PAIRING_CODE_HASH_ROUNDS
+    )
+    code_hash: str = hasher.hash(PAIRING_CODE_SEPARATORS.sub("", code).upper())
     # The salt is dropped: stored beside the checksum, it would let a reader of the table
     # search for the codes without SECRET_KEY.
-    _, _, checksum = hasher.hash(PAIRING_CODE_SEPARATORS.sub("", code).upper()).rpartition("$")
+    _, _, checksum = code_hash.rpartition("$")
     return checksum
 
 

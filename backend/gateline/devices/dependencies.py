@@ -1,11 +1,13 @@
 """Authentication of device routes."""
 
-from typing import Annotated
+from collections.abc import Callable
+from typing import Annotated, Concatenate
 
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlmodel import Session
 
-from gateline.core.database import SessionDep
+from gateline.core.database import Params, ResultT, run_in_transaction
 from gateline.core.errors import ForbiddenError, UnauthorizedError
 from gateline.devices.credentials import TokenClaims, decode_token
 from gateline.devices.models import Device
@@ -32,8 +34,17 @@ async def provide_claims(
 ClaimsDep = Annotated[TokenClaims, Depends(provide_claims)]
 
 
-def provide_device(claims: ClaimsDep, session: SessionDep) -> Device:
-    return authenticate_device(session, claims)
+async def run_as_device(
+    claims: TokenClaims,
+    function: Callable[Concatenate[Session, Device, Params], ResultT],
+    *args: Params.args,
+    **kwargs: Params.kwargs,
+) -> ResultT:
+    """Check that the token is not revoked, then call `function` with the token's device.
 
-
-DeviceDep = Annotated[Device, Depends(provide_device)]
+    Both run in one transaction and one worker thread. Synchronous dependencies would switch
+    threads five times for each request.
+    """
+    return await run_in_transaction(
+        lambda session: function(session, authenticate_device(session, claims), *args, **kwargs)
+    )

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Request
 from gateline.core.database import SessionDep
 from gateline.core.security import OrganizerAuth
 from gateline.devices import service
-from gateline.devices.dependencies import DeviceDep
+from gateline.devices.dependencies import ClaimsDep, run_as_device
 from gateline.devices.rate_limit import PairingRateLimiter
 from gateline.devices.schemas import (
     DeviceCodeList,
@@ -31,16 +31,16 @@ def pair_device(request: Request, session: SessionDep, body: PairRequest) -> Pai
 
 
 @device_router.post("/devices/{device_id}/heartbeat")
-def record_heartbeat(
-    device_id: str, device: DeviceDep, session: SessionDep, body: HeartbeatRequest
+async def record_heartbeat(
+    device_id: str, claims: ClaimsDep, body: HeartbeatRequest
 ) -> HeartbeatResponse:
-    return service.record_heartbeat(session, device, body)
+    return await run_as_device(claims, service.record_heartbeat, body)
 
 
 @device_router.post("/devices/{device_id}/unpair", status_code=HTTPStatus.NO_CONTENT)
-def unpair_device(device_id: str, device: DeviceDep, session: SessionDep) -> None:
+async def unpair_device(device_id: str, claims: ClaimsDep) -> None:
     """Revoke the calling device's token and free its code."""
-    service.reset_device(session, device)
+    await run_as_device(claims, service.reset_device)
 
 
 @organizer_router.post("/events/{event_id}/devices", status_code=HTTPStatus.CREATED)

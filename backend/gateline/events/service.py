@@ -5,6 +5,7 @@ from collections.abc import Iterable, Sequence
 from datetime import datetime
 
 from passlib.hash import hex_sha256
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, select
 
 from gateline.core.errors import ConflictError, InvalidInputError, NotFoundError
@@ -20,10 +21,23 @@ from gateline.events.schemas import (
 
 PIN_SALT_BYTES = 16
 
+# Built once, because every page of a ticket download runs them.
+SELECT_TICKET_TYPES = (
+    select(TicketType)
+    .where(TicketType.event_id == bindparam("event_id"))
+    .order_by(col(TicketType.created_at), TicketType.id)
+)
+SELECT_GATES = (
+    select(Gate)
+    .where(Gate.event_id == bindparam("event_id"))
+    .order_by(col(Gate.created_at), Gate.id)
+)
+
 
 def create_event(session: Session, request: EventCreate) -> Event:
     _check_period(request.starts_at, request.ends_at)
-    event = Event(**request.model_dump(exclude={"pin"}), **_hash_pin(request.pin))
+    event = Event(**request.model_dump(exclude={"pin"}))
+    _set_pin(event, request.pin)
     session.add(event)
     session.flush()
     return event
@@ -46,7 +60,7 @@ def update_event(session: Session, event: Event, request: EventUpdate) -> Event:
     if "organizer_email" in request.model_fields_set:
         event.organizer_email = request.organizer_email
     if request.pin is not None:
-        event.sqlmodel_update(_hash_pin(request.pin))
+        _set_pin(event, request.pin)
     session.flush()
     return event
 
@@ -68,8 +82,7 @@ def get_ticket_type(session: Session, event_id: str, ticket_type_id: str) -> Tic
 
 
 def list_ticket_types(session: Session, event_id: str) -> Sequence[TicketType]:
-    statement = select(TicketType).where(TicketType.event_id == event_id)
-    return session.exec(statement.order_by(col(TicketType.created_at), TicketType.id)).all()
+    return session.exec(SELECT_TICKET_TYPES, params={"event_id": event_id}).all()
 
 
 def update_ticket_type(
@@ -114,8 +127,7 @@ def get_gate(session: Session, event_id: str, gate_id: str) -> Gate:
 
 
 def list_gates(session: Session, event_id: str) -> Sequence[Gate]:
-    statement = select(Gate).where(Gate.event_id == event_id)
-    return session.exec(statement.order_by(col(Gate.created_at), Gate.id)).all()
+    return session.exec(SELECT_GATES, params={"event_id": event_id}).all()
 
 
 def update_gate(session: Session, gate: Gate, request: GateUpdate) -> Gate:
@@ -139,9 +151,9 @@ def _assign_ticket_types(session: Session, gate: Gate, ticket_type_ids: list[str
     gate.ticket_type_ids = list(dict.fromkeys(ticket_type_ids))
 
 
-def _hash_pin(pin: str) -> dict[str, str]:
-    pin_salt = secrets.token_hex(PIN_SALT_BYTES)
-    return {"pin_salt": pin_salt, "pin_hash": hex_sha256.hash(pin_salt + pin)}
+def _set_pin(event: Event, pin: str) -> None:
+    event.pin_salt = secrets.token_hex(PIN_SALT_BYTES)
+    event.pin_hash = hex_sha256.hash(event.pin_salt + pin)
 
 
 def _check_period(starts_at: datetime, ends_at: datetime) -> None:

@@ -37,8 +37,8 @@ class Scan(SQLModel, table=True):
         Index(None, "ticket_id", postgresql_where=text("ticket_id IS NOT NULL")),
         Index(
             "scan_unmatched_bypass_idx",
-            "raw_code",
             "event_id",
+            "raw_code",
             postgresql_where=text("ticket_id IS NULL AND device_result = 'BYPASS_ADMITTED'"),
         ),
         CheckConstraint(

@@ -1,7 +1,8 @@
 from fastapi import APIRouter
+from sqlmodel import Session
 
-from gateline.core.database import SessionDep
-from gateline.devices.dependencies import DeviceDep
+from gateline.devices.dependencies import ClaimsDep, run_as_device
+from gateline.devices.models import Device
 from gateline.scans import service
 from gateline.scans.schemas import ScanBatchRequest, ScanBatchResponse
 
@@ -9,10 +10,12 @@ router = APIRouter(tags=["device"])
 
 
 @router.post("/scans/batch")
-def upload_scans(
-    device: DeviceDep, session: SessionDep, body: ScanBatchRequest
-) -> ScanBatchResponse:
+async def upload_scans(claims: ClaimsDep, body: ScanBatchRequest) -> ScanBatchResponse:
     """Store scans, idempotently by id. A malformed scan is rejected alone."""
+    return await run_as_device(claims, _process_batch, body)
+
+
+def _process_batch(session: Session, device: Device, body: ScanBatchRequest) -> ScanBatchResponse:
     service.store_scans(session, device, body.scans)
     # Tickets get their updated_at at commit, and the app ignores a ticket that is not newer.
     session.commit()

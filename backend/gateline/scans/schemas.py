@@ -1,14 +1,14 @@
-from dataclasses import dataclass
-from typing import Annotated, Literal, Self
+from typing import Annotated, Literal, NamedTuple, Self
 from uuid import UUID
 
 from pydantic import (
     BeforeValidator,
     Field,
-    InstanceOf,
-    PlainValidator,
+    GetPydanticSchema,
     StringConstraints,
     ValidationError,
+    ValidatorFunctionWrapHandler,
+    WrapValidator,
     model_validator,
 )
 
@@ -60,16 +60,15 @@ class ScanUpload(CamelModel):
         return self
 
 
-@dataclass(frozen=True)
-class MalformedScan:
+class MalformedScan(NamedTuple):
     id: str
     error: str
 
 
-def parse_scan(value: object) -> ScanUpload | MalformedScan:
+def parse_scan(value: object, validate: ValidatorFunctionWrapHandler) -> object:
     """Validate one scan without failing its batch."""
     try:
-        return ScanUpload.model_validate(value)
+        return validate(value)
     except ValidationError as error:
         scan_id = value.get("id") if isinstance(value, dict) else None
         return MalformedScan(
@@ -78,9 +77,11 @@ def parse_scan(value: object) -> ScanUpload | MalformedScan:
         )
 
 
+# Documented and validated as a ScanUpload; an item that fails becomes a MalformedScan.
 BatchItem = Annotated[
-    ScanUpload | InstanceOf[MalformedScan],
-    PlainValidator(parse_scan, json_schema_input_type=ScanUpload),
+    ScanUpload | MalformedScan,
+    GetPydanticSchema(lambda _, handler: handler(ScanUpload)),
+    WrapValidator(parse_scan),
 ]
 
 

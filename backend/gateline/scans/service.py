@@ -19,6 +19,7 @@ from gateline.scans.schemas import (
 )
 from gateline.tickets.queries import list_tickets_by_id
 
+LOCK_TIMEOUT = "10s"
 UNKNOWN_REFERENCE_ERROR = "ticketId is not a ticket of this event, or id is used in another event"
 
 scan_list_adapter = TypeAdapter(list[ScanUpload])
@@ -29,6 +30,7 @@ def store_scans(
 ) -> None:
     """Store the well-formed scans of `batch` that are new and refer to the device's event."""
     cursor = open_cursor(session)
+    cursor.execute(statements.CONFIGURE_TRANSACTION, [LOCK_TIMEOUT])
     scans = [scan for scan in batch if isinstance(scan, ScanUpload)]
     scans = _match_bypasses(cursor, device.event_id, scans)
     ticket_ids = _lock_tickets(cursor, device.event_id, scans)

@@ -9,13 +9,13 @@ from sse_starlette import ServerSentEvent
 from gateline.core.database import run_in_transaction
 from gateline.core.logs import log_error
 from gateline.devices.credentials import TokenClaims
-from gateline.tickets.queries import get_latest_change_time, list_changed_tickets
+from gateline.tickets.queries import get_change_time, get_latest_change_time, list_changed_tickets
 from gateline.tickets.schemas import TicketChanges
 
 MAX_TICKETS_PER_BURST = 500
 MAX_QUEUED_MESSAGES = 200
 # Changes within this interval share one query and one message.
-BURST_INTERVAL_SECONDS = 0.05
+BURST_INTERVAL_SECONDS = 0.1
 RETRY_DELAY_SECONDS = 1
 
 CONNECTED_MESSAGE = ServerSentEvent(comment="connected").encode()
@@ -84,6 +84,6 @@ class EventFeed:
             self._updated_after = await run_in_transaction(get_latest_change_time, self._event_id)
             self.broadcast_message(REFRESH_MESSAGE)
         elif tickets:
-            self._updated_after = tickets[-1]["updated_at"]
+            self._updated_after = get_change_time(tickets[-1])
             data = TicketChanges(tickets=tickets).model_dump_json(by_alias=True)
             self.broadcast_message(ServerSentEvent(data, event="tickets").encode())

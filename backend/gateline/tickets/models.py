@@ -1,7 +1,16 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import CheckConstraint, ForeignKeyConstraint, Index, UniqueConstraint
+from sqlalchemy import (
+    ARRAY,
+    BigInteger,
+    CheckConstraint,
+    Column,
+    ForeignKeyConstraint,
+    Index,
+    String,
+    UniqueConstraint,
+)
 from sqlmodel import Field, SQLModel
 
 from gateline.core.limits import MAX_CODE_LENGTH, MAX_HOLDER_NAME_LENGTH, MAX_ID_LENGTH
@@ -47,3 +56,15 @@ class Ticket(SQLModel, table=True):
     first_scan_device_id: str | None = Field(default=None, foreign_key="device.id")
     # The ticket_stamp trigger overwrites this at commit: unique per event, in commit order.
     updated_at: datetime = current_time_field()
+
+
+class TicketWrite(SQLModel, table=True):
+    """The tickets of one statement that await their updated_at. Only the triggers use this table,
+    and they delete each row in the transaction that inserted it."""
+
+    __tablename__ = "ticket_write"
+
+    id: int = Field(sa_column=Column(BigInteger, primary_key=True))
+    event_id: str
+    ticket_ids: list[str] = Field(sa_column=Column(ARRAY(String), nullable=False))
+    is_insert: bool

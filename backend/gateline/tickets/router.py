@@ -6,7 +6,7 @@ from sse_starlette import EventSourceResponse
 
 from gateline.core.database import SessionDep
 from gateline.core.security import OrganizerAuth
-from gateline.devices.dependencies import ClaimsDep, DeviceDep
+from gateline.devices.dependencies import ClaimsDep, run_as_device
 from gateline.events.dependencies import EventDep
 from gateline.tickets import service
 from gateline.tickets.broadcaster import ChangeBroadcaster
@@ -22,25 +22,23 @@ organizer_router = APIRouter(prefix="/organizer", tags=["organizer"], dependenci
 
 
 @device_router.get("/bundle")
-def get_bundle(
+async def get_bundle(
     event_id: str,
-    device: DeviceDep,
-    session: SessionDep,
+    claims: ClaimsDep,
     cursor: Annotated[str, Query(pattern=CURSOR_PATTERN)] = "",
 ) -> TicketPage:
     """Get a page of the full download. `cursor` is the previous page's `nextCursor`."""
-    return service.get_ticket_page(session, device.event_id, decode_cursor(cursor))
+    return await run_as_device(claims, service.get_ticket_page, decode_cursor(cursor))
 
 
 @device_router.get("/tickets")
-def get_delta(
+async def get_delta(
     event_id: str,
-    device: DeviceDep,
-    session: SessionDep,
+    claims: ClaimsDep,
     cursor: Annotated[str, Query(alias="updatedAfter", pattern=CURSOR_PATTERN)] = "",
 ) -> TicketPage:
     """Get a page of changed tickets. `updatedAfter` is the latest `nextCursor`."""
-    return service.get_ticket_page(session, device.event_id, decode_cursor(cursor))
+    return await run_as_device(claims, service.get_ticket_page, decode_cursor(cursor))
 
 
 async def provide_subscription(request: Request, claims: ClaimsDep) -> AsyncIterator[Subscription]:

@@ -1,4 +1,4 @@
-from typing import Annotated, NamedTuple
+from typing import Annotated, Literal, NamedTuple
 
 from pydantic import Field, StringConstraints, with_config
 from typing_extensions import TypedDict
@@ -10,7 +10,7 @@ from gateline.core.schemas import (
     Identifier,
     OrganizerRequest,
     StorableText,
-    Timestamp,
+    TimestampText,
 )
 from gateline.events.schemas import EventResponse, GateResponse, TicketTypeResponse
 from gateline.tickets.models import TicketStatus
@@ -62,11 +62,12 @@ class TicketResponse(TypedDict):
     code: str
     ticket_type_id: str
     holder_name: str | None
-    status: TicketStatus
-    first_scan_at: Timestamp | None
+    # Not TicketStatus: Pydantic serializes an enum through a Python call per row.
+    status: Literal["valid", "void"]
+    first_scan_at: TimestampText | None
     first_scan_device_id: str | None
     first_scan_device_label: str | None
-    updated_at: Timestamp
+    updated_at: TimestampText
 
 
 class TicketPage(CamelModel):

@@ -4,11 +4,13 @@ from sqlmodel import Session, col, select
 
 from gateline.core.errors import NotFoundError
 from gateline.core.identifiers import generate_code
+from gateline.devices.models import Device
 from gateline.events.models import Event
+from gateline.events.schemas import EventResponse, GateResponse, TicketTypeResponse
 from gateline.events.service import get_event, list_gates, list_ticket_types
 from gateline.tickets.cursors import PageCursor, encode_cursor
 from gateline.tickets.models import Ticket, TicketStatus
-from gateline.tickets.queries import count_tickets, list_changed_tickets
+from gateline.tickets.queries import count_tickets, get_change_time, list_changed_tickets
 from gateline.tickets.schemas import TicketInput, TicketPage, TicketRow, UpsertCounts
 from gateline.tickets.upsert import upsert_tickets as upsert_tickets
 
@@ -16,8 +18,9 @@ PAGE_SIZE = 500
 ISSUED_CODE_RANDOM_LENGTH = 16
 
 
-def get_ticket_page(session: Session, event_id: str, cursor: PageCursor) -> TicketPage:
+def get_ticket_page(session: Session, device: Device, cursor: PageCursor) -> TicketPage:
     """Get the tickets that changed after `cursor`, with the event's current configuration."""
+    event_id = device.event_id
     tickets = list_changed_tickets(session, event_id, cursor.updated_after, PAGE_SIZE + 1)
     has_more = len(tickets) > PAGE_SIZE
     tickets = tickets[:PAGE_SIZE]
@@ -26,20 +29,20 @@ def get_ticket_page(session: Session, event_id: str, cursor: PageCursor) -> Tick
     if ticket_count is None or not has_more:
         ticket_count = count_tickets(session, event_id)
     next_cursor = PageCursor(
-        updated_after=tickets[-1]["updated_at"] if tickets else cursor.updated_after,
+        updated_after=get_change_time(tickets[-1]) if tickets else cursor.updated_after,
         ticket_count=ticket_count if has_more else None,
     )
     # The ticket types are read after the tickets, so that they include every ticket's type.
-    return TicketPage.model_validate(
-        {
-            "event": get_event(session, event_id),
-            "gates": list_gates(session, event_id),
-            "ticket_types": list_ticket_types(session, event_id),
-            "tickets": tickets,
-            "ticket_count": ticket_count,
-            "next_cursor": encode_cursor(next_cursor),
-            "has_more": has_more,
-        }
+    ticket_types = list_ticket_types(session, event_id)
+    # model_construct skips a second validation of the tickets, which the table constrains.
+    return TicketPage.model_construct(
+        event=EventResponse.model_validate(get_event(session, event_id)),
+        gates=[GateResponse.model_validate(gate) for gate in list_gates(session, event_id)],
+        ticket_types=[TicketTypeResponse.model_validate(row) for row in ticket_types],
+        tickets=tickets,
+        ticket_count=ticket_count,
+        next_cursor=encode_cursor(next_cursor),
+        has_more=has_more,
     )
 
 

@@ -16,6 +16,10 @@ DEVICE_ROUTES = [
     if "device" in operation.get("tags", []) and path != "/pair"
 ]
 ORGANIZER_ROUTES = [(method, path) for method, path, _ in OPERATIONS if "/organizer/" in path]
+VALID_BODIES = {
+    "/scans/batch": {"scans": [factories.build_scan()]},
+    "/devices/{device_id}/heartbeat": factories.build_heartbeat(),
+}
 
 
 @pytest.fixture
@@ -23,7 +27,7 @@ def get_status(client, device):
     def request_route(route, headers):
         method, path = route
         url = path.replace("{event_id}", device.event_id).replace("{device_id}", device.id)
-        return client.request(method, url, headers=headers).status_code
+        return client.request(method, url, json=VALID_BODIES.get(path), headers=headers).status_code
 
     return request_route
 

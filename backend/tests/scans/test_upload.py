@@ -1,6 +1,7 @@
 import pytest
-from sqlmodel import func, select
+from sqlmodel import func, select, text
 
+from gateline.scans import service
 from gateline.scans.models import Scan
 from tests import factories
 from tests.factories import build_bypass, build_scan
@@ -180,3 +181,15 @@ def test_upload_is_accepted_after_event_has_ended(client, session):
     )
 
     assert list_statuses(response.json()) == ["stored"]
+
+
+def test_upload_blocked_by_long_commit_gets_503_and_stores_nothing(
+    client, session, ticket, device_headers, monkeypatch
+):
+    monkeypatch.setattr(service, "LOCK_TIMEOUT", "50ms")
+    session.exec(text("SELECT lock_ticket_changes(id) FROM event"))
+
+    body = {"scans": [build_scan(ticket)]}
+    response = client.post("/scans/batch", json=body, headers=device_headers)
+
+    assert (response.status_code, count_scans(session)) == (503, 0)

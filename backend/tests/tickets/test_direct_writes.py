@@ -52,3 +52,22 @@ def test_updated_at_keeps_increasing_when_clock_is_behind(connection, session, t
     later_ticket = factories.create_ticket(session, ticket_type)
 
     assert later_ticket.updated_at > ticket.updated_at
+
+
+@pytest.mark.usefixtures("ticket")
+def test_insert_on_conflict_stamps_inserted_and_updated_tickets(connection):
+    [start_time] = connection.execute("SELECT clock_timestamp()").fetchone()
+
+    connection.execute("""
+        INSERT INTO ticket (event_id, ticket_type_id, code, updated_at)
+        SELECT event_id, ticket_type_id, unnest(ARRAY[code, 'NEW']), '2001-01-01Z' FROM ticket
+        ON CONFLICT (event_id, code) DO UPDATE SET status = 'void'
+    """)
+
+    stamps = connection.execute("SELECT DISTINCT updated_at FROM ticket").fetchall()
+    assert [stamp > start_time for [stamp] in stamps] == [True, True]
+
+
+@pytest.mark.usefixtures("ticket")
+def test_commit_leaves_no_ticket_write_row(connection):
+    assert connection.execute("SELECT FROM ticket_write").rowcount == 0

@@ -18,14 +18,18 @@ def upgrade() -> None:
     _create_ticket_type_table()
     _create_device_table()
     _create_ticket_table()
+    _create_ticket_write_table()
     _create_scan_table()
     triggers = Path(__file__).with_name("0001_triggers.sql").read_text(encoding="utf-8")
     op.get_bind().exec_driver_sql(triggers)
 
 
 def downgrade() -> None:
-    op.execute("DROP TABLE scan, ticket, device, ticket_type, gate, event CASCADE")
-    op.execute("DROP FUNCTION lock_ticket_changes, stamp_ticket, refuse_write, notify_change")
+    op.execute("DROP TABLE scan, ticket_write, ticket, device, ticket_type, gate, event")
+    op.execute(
+        "DROP FUNCTION lock_ticket_changes, record_ticket_write, attach_bypasses, stamp_tickets, "
+        "refuse_write, notify_change"
+    )
 
 
 def _build_id_column(prefix: str, random_length: int) -> sa.Column[str]:
@@ -148,6 +152,16 @@ def _create_ticket_table() -> None:
     op.create_index("ticket_event_id_updated_at_idx", "ticket", ["event_id", "updated_at"])
 
 
+def _create_ticket_write_table() -> None:
+    op.create_table(
+        "ticket_write",
+        sa.Column("id", sa.BigInteger(), primary_key=True),
+        sa.Column("event_id", sa.String(), nullable=False),
+        sa.Column("ticket_ids", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("is_insert", sa.Boolean(), nullable=False),
+    )
+
+
 def _create_scan_table() -> None:
     op.create_table(
         "scan",
@@ -202,6 +216,6 @@ def _create_scan_table() -> None:
     op.create_index(
         "scan_unmatched_bypass_idx",
         "scan",
-        ["raw_code", "event_id"],
+        ["event_id", "raw_code"],
         postgresql_where=sa.text("ticket_id IS NULL AND device_result = 'BYPASS_ADMITTED'"),
     )
