@@ -7,6 +7,7 @@ from datetime import timedelta
 from faker import Faker
 from sqlmodel import Session, select
 
+from dev.demo.definition import DEMO
 from gateline.core.clock import get_current_time
 from gateline.devices.credentials import generate_pairing_code
 from gateline.devices.schemas import PairRequest
@@ -20,32 +21,8 @@ from gateline.scans.service import store_scans
 from gateline.tickets.models import Ticket, TicketStatus
 from gateline.tickets.service import issue_tickets, void_tickets
 
-EVENT_NAME = "Harbour Lights Festival"
-PIN = "2468"
-ELAPSED_DURATION = timedelta(hours=2)
-REMAINING_DURATION = timedelta(hours=24)
-
-# Name, colour and ticket count.
-TICKET_TYPES = [
-    ("General", "#20C7FF", 1240),
-    ("Weekend pass", "#A78BFA", 480),
-    ("VIP", "#FBBF24", 190),
-    ("Crew", "#34D399", 90),
-]
-TICKET_TYPE_NAMES_BY_GATE = {
-    "North Gate": ["General", "Weekend pass"],
-    "South Gate": ["General", "Weekend pass"],
-    "VIP Entrance": ["VIP"],
-    "Stage Door": ["Crew", "VIP"],
-}
-GATE_NAMES_BY_DEVICE_CODE = {
-    "NORTH234": "North Gate",
-    "NORTH567": "North Gate",
-    "SOUTH234": "South Gate",
-    "VIPS2345": "VIP Entrance",
-    "STAGE234": "Stage Door",
-    "SPARE234": None,
-}
+ELAPSED_DURATION = timedelta(hours=DEMO.elapsed_hours)
+REMAINING_DURATION = timedelta(hours=DEMO.remaining_hours)
 NAME_LOCALE_WEIGHTS = {
     "en_GB": 40,
     "en_IN": 10,
@@ -60,8 +37,6 @@ NAME_LOCALE_WEIGHTS = {
     "el_GR": 2,
 }
 UNNAMED_TICKET_RATIO = 0.03
-VOID_TICKET_RATIO = 0.015
-ARRIVED_TICKET_RATIO = 0.3
 RANDOM_SEED = 1
 
 
@@ -70,22 +45,23 @@ def prepare_demo_event(session: Session) -> Event:
     now = get_current_time()
     starts_at, ends_at = now - ELAPSED_DURATION, now + REMAINING_DURATION
     for event in events.list_events(session):
-        if event.name == EVENT_NAME:
+        if event.name == DEMO.name:
             update = EventUpdate(
-                starts_at=starts_at, ends_at=ends_at, status=EventStatus.LIVE, pin=PIN
+                starts_at=starts_at, ends_at=ends_at, status=EventStatus.LIVE, pin=DEMO.pin
             )
             return events.update_event(session, event, update)
 
     event = events.create_event(
-        session, EventCreate(name=EVENT_NAME, starts_at=starts_at, ends_at=ends_at, pin=PIN)
+        session, EventCreate(name=DEMO.name, starts_at=starts_at, ends_at=ends_at, pin=DEMO.pin)
     )
     generator = random.Random(RANDOM_SEED)
     ticket_type_ids = create_tickets(session, event, generator)
     gates = create_gates(session, event, ticket_type_ids)
-    for code, gate_name in GATE_NAMES_BY_DEVICE_CODE.items():
+    for code, gate_name in DEMO.gate_names_by_device_code.items():
         create_device(session, event, code, gates[gate_name].id if gate_name else None)
-    for gate in (gates["South Gate"], gates["Stage Door"]):
-        record_arrivals(session, event, gate, generator)
+    for gate in DEMO.gates:
+        if gate.has_arrivals:
+            record_arrivals(session, event, gates[gate.name], generator)
     return event
 
 
@@ -95,8 +71,9 @@ def create_tickets(session: Session, event: Event, generator: random.Random) -> 
     fakers = [Faker(locale) for locale in NAME_LOCALE_WEIGHTS]
     weights = list(NAME_LOCALE_WEIGHTS.values())
     ticket_type_ids = {}
-    for name, colour, ticket_count in TICKET_TYPES:
-        request = TicketTypeCreate(name=name, colour=colour)
+    for ticket_type in DEMO.ticket_types:
+        name, ticket_count = ticket_type.name, ticket_type.ticket_count
+        request = TicketTypeCreate(name=name, colour=ticket_type.colour)
         ticket_type_ids[name] = events.create_ticket_type(session, event, request).id
         holder_names = [
             f"{faker.first_name()} {faker.last_name()}"
@@ -105,7 +82,7 @@ def create_tickets(session: Session, event: Event, generator: random.Random) -> 
             for faker in generator.choices(fakers, weights, k=ticket_count)
         ]
         tickets = issue_tickets(session, event, ticket_type_ids[name], holder_names)
-        voided_tickets = generator.sample(tickets, round(ticket_count * VOID_TICKET_RATIO))
+        voided_tickets = generator.sample(tickets, round(ticket_count * DEMO.void_ticket_ratio))
         void_tickets(session, event, [ticket.code for ticket in voided_tickets])
     return ticket_type_ids
 
@@ -114,10 +91,10 @@ def create_gates(
     session: Session, event: Event, ticket_type_ids: dict[str, str]
 ) -> dict[str, Gate]:
     gates = {}
-    for name, type_names in TICKET_TYPE_NAMES_BY_GATE.items():
-        admitted_ids = [ticket_type_ids[type_name] for type_name in type_names]
-        request = GateCreate(name=name, ticket_type_ids=admitted_ids)
-        gates[name] = events.create_gate(session, event, request)
+    for gate in DEMO.gates:
+        admitted_ids = [ticket_type_ids[name] for name in gate.ticket_type_names]
+        request = GateCreate(name=gate.name, ticket_type_ids=admitted_ids)
+        gates[gate.name] = events.create_gate(session, event, request)
     return gates
 
 
@@ -140,6 +117,6 @@ def record_arrivals(session: Session, event: Event, gate: Gate, generator: rando
         for ticket in tickets
         if ticket.status == TicketStatus.VALID
         and ticket.ticket_type_id in gate.ticket_type_ids
-        and generator.random() < ARRIVED_TICKET_RATIO
+        and generator.random() < DEMO.arrived_ticket_ratio
     ]
     store_scans(session, get_device(session, device_code.id), scans)

@@ -9,7 +9,8 @@ import segno
 from jinja2 import Template
 from sqlmodel import Session, select
 
-from dev.demo.event import GATE_NAMES_BY_DEVICE_CODE, PIN, prepare_demo_event
+from dev.demo.definition import DEMO
+from dev.demo.event import prepare_demo_event
 from gateline.core.database import begin_session
 from gateline.core.settings import get_settings
 from gateline.events.models import Event, Gate
@@ -60,14 +61,14 @@ def write_summary(event: Event, samples: list[Sample], monitor_key: str) -> None
     server_url = get_settings().public_url
     summary = {
         "eventName": event.name,
-        "pin": PIN,
+        "pin": DEMO.pin,
         "devices": [
             {
                 "code": code,
                 "gateName": gate_name or "No gate",
                 "pairingLink": f"gateline://pair?{urlencode({'server': server_url, 'code': code})}",
             }
-            for code, gate_name in GATE_NAMES_BY_DEVICE_CODE.items()
+            for code, gate_name in DEMO.gate_names_by_device_code.items()
         ],
         "samples": samples,
         "monitor": {"url": f"{server_url}/organizer/events/{event.id}/monitor", "key": monitor_key},
