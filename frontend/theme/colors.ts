@@ -6,6 +6,8 @@ export const colors = {
   /** Translucent, so that a control stands out from both the background and a card. */
   control: '#FFFFFF12',
   controlStrong: '#FFFFFF29',
+  /** Opaque, because chips also lie over the camera image. */
+  chip: '#24282F',
   /** Dark enough for text over a white camera image. */
   cameraControl: '#0F1115D9',
   backdrop: '#000000A6',

@@ -5,7 +5,9 @@ import {
   formatNames,
   formatQuantity,
   formatRecentTime,
+  formatDay,
   formatTime,
+  formatTimeRange,
 } from './formatting';
 
 const NOON_MS = new Date(2027, 6, 17, 12).getTime();
@@ -48,6 +50,20 @@ describe('formatRecentTime', () => {
 
   it('adds the date on a later day', () => {
     expect(formatRecentTime(NOON_MS, NOON_MS + 24 * HOUR_MS)).toContain('17');
+  });
+});
+
+describe('formatTimeRange', () => {
+  it('omits the end date of an event that ends in the same night', () => {
+    const endMs = NOON_MS + 15 * HOUR_MS;
+
+    expect(formatTimeRange(NOON_MS, endMs)).not.toContain(formatDay(endMs));
+  });
+
+  it('names the end date of an event of several days', () => {
+    const endMs = NOON_MS + 48 * HOUR_MS;
+
+    expect(formatTimeRange(NOON_MS, endMs)).toContain(formatDay(endMs));
   });
 });
 

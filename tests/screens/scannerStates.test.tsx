@@ -92,13 +92,13 @@ describe('13 hours after the event', () => {
 
 describe('a device whose token is refused', () => {
   async function renderRevokedScanner() {
-    const { device } = await createPairedDevice({ tickets });
+    const { event, device } = await createPairedDevice({ tickets });
     device.network.interceptRequests('', respondWithError(401, 'unauthorized'));
-    return renderApp(device);
+    return { event, app: await renderApp(device) };
   }
 
   it('shows "Device unpaired" while scanning goes on', async () => {
-    const app = await renderRevokedScanner();
+    const { app } = await renderRevokedScanner();
 
     await scanTicket(app, 'TICKET-1');
 
@@ -106,8 +106,19 @@ describe('a device whose token is refused', () => {
     expect(screen.getByRole('button', { name: /1 scanned in, 1 pending/ })).toBeVisible();
   });
 
+  it('refuses a pairing code of another server', async () => {
+    const { app, event } = await renderRevokedScanner();
+    await app.pressButton(/^Device unpaired/);
+    for (const digit of event.pin) await app.pressButton(digit);
+    await app.pressButton('Scan pairing code');
+
+    await app.showCode('gateline://pair?server=https://other.invalid&code=7K2M9QX4');
+
+    expect(screen.getByText('That code is for another server')).toBeVisible();
+  });
+
   it('asks for the PIN before it can be paired again', async () => {
-    const app = await renderRevokedScanner();
+    const { app } = await renderRevokedScanner();
 
     await app.pressButton(/^Device unpaired/);
 

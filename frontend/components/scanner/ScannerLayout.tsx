@@ -37,7 +37,7 @@ export function ScannerLayout({ pairing, children, background, controls }: Scann
         </>
       }
     >
-      {(pairing.isRevoked || !isScanningClosed) && <ScannerNotice isRevoked={pairing.isRevoked} />}
+      {(pairing.isRevoked || !isScanningClosed) && <ScannerNotice pairing={pairing} />}
       {children}
     </Screen>
   );

@@ -1,15 +1,19 @@
 import { useSyncStore } from '../../hooks/useStores';
+import type { Pairing } from '../../types/pairing';
 import { SYNC_FAILURE_NOTICES } from '../sync/syncNotices';
 import { Chevron, Touchable } from '../ui';
 import { CameraNotice } from './CameraNotice';
 import { openPinEntry } from './navigation';
 
 /** The most urgent problem that does not stop scanning. */
-export function ScannerNotice({ isRevoked }: { isRevoked: boolean }) {
-  const hasTickets = useSyncStore((state) => state.ticketCount > 0);
+export function ScannerNotice({ pairing }: { pairing: Pairing }) {
+  // The local count is read after each page is stored, so at first it lags behind the server's.
+  const hasTickets = useSyncStore((state) =>
+    Boolean(state.ticketCount || pairing.serverTicketCount),
+  );
   const isStorageFull = useSyncStore((state) => state.status.downloadFailure === 'storage_full');
 
-  if (isRevoked) {
+  if (pairing.isRevoked) {
     const message = 'Scans stay on this device. A supervisor must pair it again.';
     return (
       <Touchable

@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
-    backgroundColor: colors.control,
+    backgroundColor: colors.chip,
   },
   dot: { width: sizes.dot, height: sizes.dot, borderRadius: radii.pill },
   label: { flexShrink: 1 },
