@@ -71,8 +71,10 @@ export function buildArrivalHistogram(
   const startMs = firstMs - ((firstMs - startOfDay(firstMs).getTime()) % bucketDurationMs);
   const getBucketIndex = (timeMs: number): number =>
     Math.floor((timeMs - startMs) / bucketDurationMs);
+  // An even count puts the middle of the time axis on a round time too.
+  const evenBucketCount = 2 * Math.ceil((getBucketIndex(lastMs) + 1) / 2);
   const buckets = Array.from(
-    { length: Math.max(MIN_BUCKET_COUNT, getBucketIndex(lastMs) + 1) },
+    { length: Math.max(MIN_BUCKET_COUNT, evenBucketCount) },
     (_, index) => ({ startMs: startMs + index * bucketDurationMs, arrivalCount: 0 }),
   );
   for (const { timeMs, arrivalCount } of arrivals) {

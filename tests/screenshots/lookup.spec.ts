@@ -1,7 +1,14 @@
+import type { Phone } from '../e2e/support/phone';
 import { openAdminMenu, pressButton, searchTickets } from '../e2e/support/supervisor';
 import { FESTIVAL_TICKETS } from './support/festival';
 import { captureScreen, expect, test } from './support/fixtures';
 import { createLongNameEvent } from './support/longNames';
+
+async function recordScan(phone: Phone, buttonName: string) {
+  await pressButton(phone.page, buttonName);
+  await expect(phone.result).toBeVisible();
+  await expect(phone.result).toBeHidden();
+}
 
 test('lookup, bypass and scan log', async ({ festival, festivalPhone: phone }) => {
   const { page } = phone;
@@ -23,13 +30,13 @@ test('lookup, bypass and scan log', async ({ festival, festivalPhone: phone }) =
 
   await pressButton(page, /^Zoë Müller/);
   await captureScreen(page, 'lookup-sheet');
-  await pressButton(page, 'Admit');
+  await recordScan(phone, 'Admit');
   await pressButton(page, /^Jonas Müller/);
   await captureScreen(page, 'lookup-sheet-used');
   await pressButton(page, 'Bypass');
   await page.getByRole('radio', { name: 'Duplicate approved' }).click();
   await captureScreen(page, 'bypass-known');
-  await pressButton(page, 'Confirm bypass');
+  await recordScan(phone, 'Confirm bypass');
 
   await pressButton(page, 'Not in the list?');
   await page.getByRole('textbox', { name: 'Unknown ticket' }).fill('GL-8855TR20PA');
@@ -40,9 +47,7 @@ test('lookup, bypass and scan log', async ({ festival, festivalPhone: phone }) =
   await pressButton(page, 'Back');
   await captureScreen(page, 'bypass-discard');
   await pressButton(page, 'Keep editing');
-  await pressButton(page, 'Confirm bypass');
-  await expect(phone.result).toBeVisible();
-  await expect(phone.result).toBeHidden();
+  await recordScan(phone, 'Confirm bypass');
   await pressButton(page, 'Back');
 
   await pressButton(page, 'Scan log');
@@ -55,7 +60,7 @@ test('lookup, bypass and scan log', async ({ festival, festivalPhone: phone }) =
     await route.fulfill({ response, json: { results, tickets } });
   });
   await phone.setControls({ hasNetwork: true });
-  await expect(page.getByText('Failed')).toBeVisible();
+  await expect(page.getByText('Failed', { exact: true })).toBeVisible();
   await captureScreen(page, 'log-failed');
   await captureScreen(page, 'log-no-match', () =>
     page.getByRole('radio', { name: 'Wrong event' }).click(),
@@ -77,9 +82,8 @@ test('long and non-Latin names', async ({ phone, server }) => {
   await page.getByRole('radio', { name: event.longGate.name }).click();
   await captureScreen(page, 'gate-long-names');
   await pressButton(page, 'Save');
-  await pressButton(page, 'Admit');
+  await recordScan(phone, 'Admit');
   await pressButton(page, 'Back');
-  await expect(phone.result).toBeHidden();
   await captureScreen(page, 'admin-menu-long-names');
   await pressButton(page, /^Attendance/);
   await captureScreen(page, 'attendance-long-names');

@@ -1,4 +1,4 @@
-import { cleanup, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { RenderedApp } from './renderApp';
 import { setUpScreenScenarios } from './screenScenario';
@@ -14,7 +14,7 @@ export const queryScanner = () => screen.queryByRole('button', { name: 'Supervis
  * loop first, which lets the list's batching timer update state outside `act`.
  */
 export function unmountAfterEach() {
-  afterEach(cleanup);
+  afterEach(() => screen.unmount());
 }
 
 export async function enterPin(app: RenderedApp, pin: string) {

@@ -5,7 +5,7 @@ import { spacing } from '../../../theme';
 import type { Pairing } from '../../../types/pairing';
 import type { Ticket } from '../../../types/tickets';
 import { findSelectedGate, findTicketType } from '../../../utils/pairingState';
-import { Badge, Button, Sheet, Text, TicketTypeChip } from '../../ui';
+import { Badge, Button, Chip, Sheet, Text } from '../../ui';
 import { GateRequired } from '../GateRequired';
 import { summarizeTicket } from './ticketSummary';
 
@@ -30,7 +30,7 @@ export function TicketSheet({ ticket, pairing, onAdmit, onBypass, onClose }: Tic
           <Badge label={state.label} tone={state.tone} />
         </View>
         <View style={styles.line}>
-          {ticketType && <TicketTypeChip ticketType={ticketType} />}
+          {ticketType && <Chip label={ticketType.name} dotColor={ticketType.colour} isMultiline />}
           <Text variant="codeSmall" color="textMuted">
             {codeSuffix}
           </Text>
