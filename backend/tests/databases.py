@@ -7,7 +7,7 @@ from sqlalchemy import make_url
 
 from tests.servers import wait_until
 
-DEFAULT_DATABASE_URL = "postgresql://postgres@localhost:5432/postgres"
+DEFAULT_DATABASE_URL = "postgresql://postgres:postgres@127.0.0.1:5432/postgres"
 OTHER_CONNECTIONS = (
     "FROM pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()"
 )

@@ -5,7 +5,6 @@ from collections.abc import Iterable, Sequence
 from datetime import datetime
 
 from passlib.hash import hex_sha256
-from sqlalchemy import bindparam
 from sqlmodel import Session, col, select
 
 from gateline.core.errors import ConflictError, InvalidInputError, NotFoundError
@@ -20,18 +19,6 @@ from gateline.events.schemas import (
 )
 
 PIN_SALT_BYTES = 16
-
-# Built once, because every page of a ticket download runs them.
-SELECT_TICKET_TYPES = (
-    select(TicketType)
-    .where(TicketType.event_id == bindparam("event_id"))
-    .order_by(col(TicketType.created_at), TicketType.id)
-)
-SELECT_GATES = (
-    select(Gate)
-    .where(Gate.event_id == bindparam("event_id"))
-    .order_by(col(Gate.created_at), Gate.id)
-)
 
 
 def create_event(session: Session, request: EventCreate) -> Event:
@@ -82,7 +69,8 @@ def get_ticket_type(session: Session, event_id: str, ticket_type_id: str) -> Tic
 
 
 def list_ticket_types(session: Session, event_id: str) -> Sequence[TicketType]:
-    return session.exec(SELECT_TICKET_TYPES, params={"event_id": event_id}).all()
+    statement = select(TicketType).where(TicketType.event_id == event_id)
+    return session.exec(statement.order_by(col(TicketType.created_at), TicketType.id)).all()
 
 
 def update_ticket_type(
@@ -127,7 +115,8 @@ def get_gate(session: Session, event_id: str, gate_id: str) -> Gate:
 
 
 def list_gates(session: Session, event_id: str) -> Sequence[Gate]:
-    return session.exec(SELECT_GATES, params={"event_id": event_id}).all()
+    statement = select(Gate).where(Gate.event_id == event_id)
+    return session.exec(statement.order_by(col(Gate.created_at), Gate.id)).all()
 
 
 def update_gate(session: Session, gate: Gate, request: GateUpdate) -> Gate:

@@ -1,4 +1,4 @@
-"""Reads tickets in the shape that devices receive, without an ORM object per row."""
+"""Reads rows in the shape that devices receive, without an ORM object per row."""
 
 from datetime import datetime
 from typing import cast
@@ -8,7 +8,7 @@ from sqlmodel import Session, func, select
 from gateline.core.database import open_cursor
 from gateline.tickets.cursors import EPOCH
 from gateline.tickets.models import Ticket
-from gateline.tickets.schemas import TicketResponse
+from gateline.tickets.schemas import EventConfiguration, TicketResponse
 
 # The format of format_timestamp, which is too slow to call for each ticket of a download.
 TIMESTAMP_FORMAT = """'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'"""
@@ -26,6 +26,23 @@ SELECT_TICKETS_BY_ID = f"{SELECT_TICKETS} WHERE id = ANY(%s)"
 SELECT_CHANGED_TICKETS = f"""
     {SELECT_TICKETS} WHERE event_id = %s AND updated_at > %s ORDER BY ticket.updated_at LIMIT %s
 """
+
+# One round trip, because every page of a download carries the configuration.
+SELECT_CONFIGURATION = """
+    SELECT to_json(event) AS event,
+           to_json(ARRAY(
+               SELECT gate FROM gate WHERE event_id = event.id ORDER BY created_at, id
+           )) AS gates,
+           to_json(ARRAY(
+               SELECT ticket_type FROM ticket_type WHERE event_id = event.id ORDER BY created_at, id
+           )) AS ticket_types
+    FROM event WHERE id = %s
+"""
+
+
+def get_configuration(session: Session, event_id: str) -> EventConfiguration:
+    row = open_cursor(session).execute(SELECT_CONFIGURATION, [event_id]).fetchone()
+    return EventConfiguration.model_validate(row)
 
 
 def list_tickets_by_id(session: Session, ticket_ids: list[str]) -> list[TicketResponse]:

@@ -70,10 +70,13 @@ class TicketResponse(TypedDict):
     updated_at: TimestampText
 
 
-class TicketPage(CamelModel):
+class EventConfiguration(CamelModel):
     event: EventResponse
     gates: list[GateResponse]
     ticket_types: list[TicketTypeResponse]
+
+
+class TicketPage(EventConfiguration):
     tickets: list[TicketResponse]
     ticket_count: int = Field(
         description="All tickets of the event, void ones included. Exact on the last page."

@@ -6,11 +6,14 @@ from gateline.core.errors import NotFoundError
 from gateline.core.identifiers import generate_code
 from gateline.devices.models import Device
 from gateline.events.models import Event
-from gateline.events.schemas import EventResponse, GateResponse, TicketTypeResponse
-from gateline.events.service import get_event, list_gates, list_ticket_types
 from gateline.tickets.cursors import PageCursor, encode_cursor
 from gateline.tickets.models import Ticket, TicketStatus
-from gateline.tickets.queries import count_tickets, get_change_time, list_changed_tickets
+from gateline.tickets.queries import (
+    count_tickets,
+    get_change_time,
+    get_configuration,
+    list_changed_tickets,
+)
 from gateline.tickets.schemas import TicketInput, TicketPage, TicketRow, UpsertCounts
 from gateline.tickets.upsert import upsert_tickets as upsert_tickets
 
@@ -32,13 +35,11 @@ def get_ticket_page(session: Session, device: Device, cursor: PageCursor) -> Tic
         updated_after=get_change_time(tickets[-1]) if tickets else cursor.updated_after,
         ticket_count=ticket_count if has_more else None,
     )
-    # The ticket types are read after the tickets, so that they include every ticket's type.
-    ticket_types = list_ticket_types(session, event_id)
+    # The configuration is read after the tickets, so that it includes every ticket's type.
+    configuration = get_configuration(session, event_id)
     # model_construct skips a second validation of the tickets, which the table constrains.
     return TicketPage.model_construct(
-        event=EventResponse.model_validate(get_event(session, event_id)),
-        gates=[GateResponse.model_validate(gate) for gate in list_gates(session, event_id)],
-        ticket_types=[TicketTypeResponse.model_validate(row) for row in ticket_types],
+        **dict(configuration),
         tickets=tickets,
         ticket_count=ticket_count,
         next_cursor=encode_cursor(next_cursor),
