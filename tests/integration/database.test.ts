@@ -56,3 +56,19 @@ describe('connection', () => {
     expect(await database.read(async () => 'result')).toBe('result');
   });
 });
+
+describe('queue', () => {
+  it('runs high-priority writes in order, before the writes that are still queued', async () => {
+    const database = createDatabase(async () => openNodeDatabase(':memory:'));
+    const names: string[] = [];
+
+    await Promise.all([
+      database.write(async () => names.push('in progress')),
+      database.write(async () => names.push('queued')),
+      database.write(async () => names.push('first scan'), 'high'),
+      database.write(async () => names.push('second scan'), 'high'),
+    ]);
+
+    expect(names).toEqual(['in progress', 'first scan', 'second scan', 'queued']);
+  });
+});

@@ -6,11 +6,15 @@ import { runInTransaction } from './transaction';
 
 type Operation<Result> = (connection: SqlConnection) => Promise<Result>;
 
+/** A `high` operation runs before the `normal` ones that are still queued. */
+const PRIORITIES = { normal: 0, high: 1 };
+type Priority = keyof typeof PRIORITIES;
+
 /** One SQLite connection behind one queue. An operation must not await the network. */
 export interface Database {
   read<Result>(operation: Operation<Result>): Promise<Result>;
   /** Runs `operation` in a transaction, and resolves once the commit is on disk. */
-  write<Result>(operation: Operation<Result>): Promise<Result>;
+  write<Result>(operation: Operation<Result>, priority?: Priority): Promise<Result>;
 }
 
 export class StorageFullError extends Error {
@@ -43,9 +47,15 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
     return connection;
   }
 
-  async function enqueueOperation<Result>(operation: Operation<Result>): Promise<Result> {
+  async function enqueueOperation<Result>(
+    operation: Operation<Result>,
+    priority: Priority = 'normal',
+  ): Promise<Result> {
     try {
-      return await queue.runExclusive(async () => operation(await getConnection()));
+      return await queue.runExclusive(
+        async () => operation(await getConnection()),
+        PRIORITIES[priority],
+      );
     } catch (error) {
       if (!isDiskFullError(error)) throw error;
       throw new StorageFullError('SQLite reported a full disk', { cause: error });
@@ -54,6 +64,7 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
 
   return {
     read: enqueueOperation,
-    write: (operation) => enqueueOperation((current) => runInTransaction(current, operation)),
+    write: (operation, priority) =>
+      enqueueOperation((current) => runInTransaction(current, operation), priority),
   };
 }

@@ -48,7 +48,10 @@ async function findTicket(connection: SqlConnection, code: string): Promise<Tick
 }
 
 export function createScanService({ database, events, clock }: ServiceContext): ScanService {
-  /** Lookup, decision and write are one transaction, so no ticket is VALID twice on a device. */
+  /**
+   * Lookup, decision and write are one transaction, so no ticket is VALID twice on a device.
+   * Its high priority lets it wait for no sync write except the one in progress.
+   */
   async function recordScan(
     code: string,
     decide: (ticket: Ticket | null, gate: Gate) => Decision,
@@ -78,7 +81,7 @@ export function createScanService({ database, events, clock }: ServiceContext): 
         await markTicketUsed(connection, pairing, ticket.code, scan.scannedAt);
       }
       return { scan, ticket };
-    });
+    }, 'high');
     events.emit('scanRecorded');
     return outcome;
   }
