@@ -61,6 +61,8 @@ async function createEvent(client: Client<paths>, overrides: EventInput): Promis
     startsAt: new Date(Date.now() - HOUR_MS).toISOString(),
     endsAt: new Date(Date.now() + 8 * HOUR_MS).toISOString(),
     pin: EVENT_PIN,
+    status: 'live' as const,
+    timeZone: 'UTC',
     ...overrides,
   };
   const { id } = await getResponseData(client.POST('/organizer/events', { body }));
