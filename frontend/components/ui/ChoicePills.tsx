@@ -10,7 +10,7 @@ interface ChoicePillsProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange(value: Value): void;
-  /** Scrolls sideways to the screen edges. Otherwise the pills share the width, and wrap. */
+  /** On a phone, scrolls sideways to the screen edges. Without it the pills share the width, and wrap. */
   isScrollable?: boolean;
 }
 
@@ -21,16 +21,20 @@ export function ChoicePills<Value>({
   onChange,
   isScrollable = false,
 }: ChoicePillsProps<Value>) {
+  const { width, fontScale } = useWindowDimensions();
+  // In a tablet's column no screen edge cuts a pill, so nothing would hint at scrolling.
+  const isScrolling = isScrollable && width <= sizes.column;
   // Equal widths, with a minimum that follows the text size so that enlarged pills wrap.
-  const sharedPill = [
-    styles.sharedPill,
-    { minWidth: sizes.pill * useWindowDimensions().fontScale },
-  ];
+  const sharedPill = [styles.sharedPill, { minWidth: sizes.pill * fontScale }];
   const pills = (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.group, isScrollable ? styles.scrollingGroup : styles.wrappingGroup]}
+      style={[
+        styles.group,
+        isScrollable && styles.spacedGroup,
+        isScrolling ? styles.scrollingGroup : styles.wrappingGroup,
+      ]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -52,7 +56,7 @@ export function ChoicePills<Value>({
       })}
     </View>
   );
-  if (!isScrollable) return pills;
+  if (!isScrolling) return pills;
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
       {pills}
@@ -62,9 +66,10 @@ export function ChoicePills<Value>({
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
-  group: { flexDirection: 'row', paddingVertical: spacing.xs },
-  scrollingGroup: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  wrappingGroup: { gap: spacing.xs, flexWrap: 'wrap' },
+  group: { flexDirection: 'row', gap: spacing.xs, paddingVertical: spacing.xs },
+  spacedGroup: { gap: spacing.sm },
+  scrollingGroup: { paddingHorizontal: spacing.lg },
+  wrappingGroup: { flexWrap: 'wrap' },
   pill: {
     minHeight: sizes.pill,
     minWidth: sizes.touchTarget,
