@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 // The React Native export conditions resolve uuid to an ES module, which Babel must transform.
@@ -34,5 +36,9 @@ const nodeProject = {
 
 module.exports = {
   projects: [createPhoneProject('ios'), createPhoneProject('android'), nodeProject],
+  globalSetup: '<rootDir>/tests/support/globalSetup.ts',
+  globalTeardown: '<rootDir>/tests/support/globalTeardown.ts',
+  // Each worker runs an API process, and PostgreSQL allows 100 connections by default.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 60_000,
 };

@@ -20,6 +20,10 @@ function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
+function generateTemporaryUrl(clusterUrl: string): string {
+  return replaceDatabaseName(clusterUrl, `gateline_test_${randomBytes(6).toString('hex')}`);
+}
+
 /** Runs one statement on a connection of its own, so that no idle connection stays open. */
 export async function queryDatabase<Row = Record<string, unknown>>(
   databaseUrl: string,
@@ -64,8 +68,7 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
 
 /** Creates a migrated database with a unique name in the cluster of `clusterUrl`. */
 export async function createTemporaryDatabase(clusterUrl: string): Promise<string> {
-  const name = `gateline_test_${randomBytes(6).toString('hex')}`;
-  const databaseUrl = replaceDatabaseName(clusterUrl, name);
+  const databaseUrl = generateTemporaryUrl(clusterUrl);
   await createDatabaseIfMissing(databaseUrl);
   try {
     await migrateDatabase(databaseUrl);
@@ -73,5 +76,17 @@ export async function createTemporaryDatabase(clusterUrl: string): Promise<strin
     await dropDatabase(databaseUrl);
     throw error;
   }
+  return databaseUrl;
+}
+
+/** Copies the database at `templateUrl`, which must have no open connection, to a unique name. */
+export async function copyDatabase(templateUrl: string): Promise<string> {
+  const databaseUrl = generateTemporaryUrl(templateUrl);
+  const name = escapeIdentifier(getDatabaseName(databaseUrl));
+  const templateName = escapeIdentifier(getDatabaseName(templateUrl));
+  await queryDatabase(
+    replaceDatabaseName(templateUrl, MAINTENANCE_DATABASE_NAME),
+    `CREATE DATABASE ${name} TEMPLATE ${templateName}`,
+  );
   return databaseUrl;
 }

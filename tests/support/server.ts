@@ -1,4 +1,9 @@
-import { createTemporaryDatabase, dropDatabase, queryDatabase } from '../../dev/server/database';
+import {
+  copyDatabase,
+  createTemporaryDatabase,
+  dropDatabase,
+  queryDatabase,
+} from '../../dev/server/database';
 import { getDatabaseUrl } from '../../dev/server/environment';
 import { createOrganizer, type Organizer } from './serverOrganizer';
 import { type ApiProcess, type ApiProcessOptions, startApiProcess } from './serverProcess';
@@ -18,12 +23,20 @@ export interface TestServer extends ApiProcess {
   stop(): Promise<void>;
 }
 
+/** Jest migrates a template once per run, because a copy is much faster than a migration. */
+function createTestDatabase(clusterUrl: string | undefined): Promise<string> {
+  const templateUrl = process.env.TEMPLATE_DATABASE_URL;
+  return templateUrl && !clusterUrl
+    ? copyDatabase(templateUrl)
+    : createTemporaryDatabase(clusterUrl ?? getDatabaseUrl());
+}
+
 /** Starts the real API on a new, migrated database. */
 export async function startTestServer({
-  clusterUrl = getDatabaseUrl(),
+  clusterUrl,
   ...processOptions
 }: TestServerOptions = {}): Promise<TestServer> {
-  const databaseUrl = await createTemporaryDatabase(clusterUrl);
+  const databaseUrl = await createTestDatabase(clusterUrl);
   const apiProcesses: ApiProcess[] = [];
 
   async function addProcess(): Promise<ApiProcess> {
