@@ -31,9 +31,13 @@ class ImportOptions(OrganizerRequest):
         [], description="A status word that means valid. Repeatable."
     )
     void_statuses: OptionList = Field([], description="A status word that means void. Repeatable.")
-    default_type: OptionText | None = Field(None, description="The type of rows that name none.")
+    default_type: OptionText | None = Field(
+        None, description="The type of new tickets that name none."
+    )
     worksheet: OptionText | None = Field(None, description="The worksheet to read from a workbook.")
-    void_missing: bool = Field(False, description="Void the event's tickets that the file lacks.")
+    void_missing: bool = Field(
+        False, description="Void the tickets that the file lacks, except issued ones."
+    )
     dry_run: bool = Field(False, description="Report the result without saving it.")
 
 

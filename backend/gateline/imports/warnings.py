@@ -16,13 +16,13 @@ def list_gate_warnings(
     gates = list_gates(session, event.id)
     admitted_ids = {type_id for gate in gates for type_id in gate.ticket_type_ids}
     names = dict.fromkeys(record.name for record in ticket_types if record.id not in admitted_ids)
-    return [f'No gate admits "{name}". Assign it to a gate before doors open.' for name in names]
+    return [f'No gate admits "{name}". Its holders are refused until one does.' for name in names]
 
 
 def list_status_warnings(session: Session, event: Event, ticket_list: TicketList) -> list[str]:
     """Compare the list with the stored tickets. Call this before saving it."""
     if not ticket_list.columns.status:
-        return ["The file has no status column, so every new ticket is valid."]
+        return ["No status column was recognized, so every new ticket is valid."]
 
     statement = select(Ticket.code).where(
         Ticket.event_id == event.id, Ticket.status == TicketStatus.VOID

@@ -11,8 +11,11 @@ SPREADSHEET_PRECISION_DIGITS = 15
 # Random digits end in this many zeros once in a million lists.
 MIN_ZEROED_DIGIT_COUNT = 6
 
+# Text copied from a web page or a chat can carry zero-width and directional characters.
+INVISIBLE_CHARACTERS = re.compile("[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]")
 # Both forms mark a cell as text for a spreadsheet: '004512 and ="004512".
 TEXT_MARKER = re.compile(r"""'(?P<prefixed>[=+\-@\d].*)|="(?P<quoted>[^"]*)\"""")
+ALPHANUMERIC_CHARACTER = re.compile(r"[^\W_]")
 SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?[Ee]\+\d+")
 REFORMATTED_VALUE = re.compile(
     r"""
@@ -29,7 +32,7 @@ EXPORT_ADVICE = (
 
 
 def parse_code(cell: str, row_number: int) -> str:
-    code = cell.strip()
+    code = INVISIBLE_CHARACTERS.sub("", cell).strip()
     if marked := TEXT_MARKER.fullmatch(code):
         code = (marked["prefixed"] or marked["quoted"]).strip()
     elif SCIENTIFIC_NOTATION.fullmatch(code):
@@ -41,7 +44,7 @@ def parse_code(cell: str, row_number: int) -> str:
             f"{EXPORT_ADVICE} If the code is right, put an apostrophe before it.",
         )
 
-    if not code:
+    if not ALPHANUMERIC_CHARACTER.search(code):
         problem = "has no ticket code. Fill it in or delete the row"
     elif len(code) > MAX_CODE_LENGTH:
         problem = f"has a code longer than {MAX_CODE_LENGTH} characters, which devices cannot match"

@@ -20,8 +20,12 @@ TYPE_HEADERS = [
     *("Ticket type", "Ticket type name", "Ticket class", "Ticket tier", "Ticket name"),
     *("Product name", "Product", "Type", "Ticket category", "Category", "Tier"),
 ]
-STATUS_HEADERS = ["Attendee status", "Ticket status", "Status", "Order status"]
-VOID_FLAG_HEADERS = ["Blocked", "Canceled", "Cancelled", "Void"]
+# All of these are read, because an active attendee can belong to a refunded order.
+STATUS_HEADERS = [
+    *("Attendee status", "Ticket status", "Status"),
+    *("Order status", "Payment status", "Void status"),
+]
+VOID_FLAG_HEADERS = ["Blocked", "Canceled", "Cancelled", "Refunded", "Void", "Voided"]
 PAID_FLAG_HEADERS = ["Paid"]
 
 
@@ -51,7 +55,7 @@ def match_columns(row: Row, options: ImportOptions) -> Columns:
         code=_find_first(keys, _get_candidates(options.code_column, CODE_HEADERS)),
         name=_find_all(keys, options.name_columns) if options.name_columns else _find_name(keys),
         ticket_type=_find_first(keys, _get_candidates(options.type_column, TYPE_HEADERS)),
-        status=_find_first(keys, _get_candidates(options.status_column, STATUS_HEADERS)),
+        status=_find_all(keys, _get_candidates(options.status_column, STATUS_HEADERS)),
         void_flags=_find_all(keys, VOID_FLAG_HEADERS),
         paid_flag=_find_all(keys, PAID_FLAG_HEADERS),
     )

@@ -14,6 +14,9 @@ ZIP_SIGNATURE = b"PK\x03\x04"
 UNSUPPORTED_SIGNATURES = {
     b"\xd0\xcf\x11\xe0": "an XLS workbook or a password-protected workbook",
     b"%PDF": "a PDF document",
+    b"{\\rt": "an RTF document",
+    # Some shops export these with the extension .xls.
+    **dict.fromkeys([b"<htm", b"<!DO", b"<!do", b"<tab", b"<?xm"], "an HTML or XML document"),
 }
 
 

@@ -17,6 +17,7 @@ class Table:
     leading_rows: list[Row]
     # Takes the header's 1-based row number and yields every row below it, empty ones included.
     read_rows_below: Callable[[int], Iterator[Row]]
+    is_unicode: bool = True
 
 
 def is_empty(row: Row) -> bool:

@@ -1,5 +1,6 @@
 """Reads delimiter-separated text."""
 
+import codecs
 import csv
 import io
 from collections.abc import Iterator
@@ -8,31 +9,35 @@ from itertools import islice
 from pathlib import Path
 from typing import TextIO
 
-from charset_normalizer import from_path
+from charset_normalizer import CharsetMatch, from_path
 
 from gateline.core.errors import InvalidInputError
 from gateline.imports import limits
 from gateline.imports.parsing.table import HEADER_SEARCH_ROW_COUNT, Row, Table, is_empty
 
 DELIMITERS = ",;\t|"
+LEGACY_ENCODING = "cp1252"
 # With more single-byte candidates, a short Windows-1252 file matches an unrelated code page.
-ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+ENCODINGS = ["utf_8", "utf_16", LEGACY_ENCODING]
 
 
 def read_text_tables(path: Path) -> list[Table]:
     """Return one table per delimiter. Header recognition decides which one applies."""
-    content = _transcode_to_utf8(path)
+    decoded_file = _decode_file(path)
+    # Concatenated exports have a byte order mark before each header.
+    content = decoded_file.output().replace(codecs.BOM_UTF8, b"")
     return [
         Table(
             sheet_name=None,
             leading_rows=_read_leading_rows(_open_lines(content), delimiter),
             read_rows_below=partial(_read_data_rows, content, delimiter),
+            is_unicode=decoded_file.encoding != LEGACY_ENCODING,
         )
         for delimiter in DELIMITERS
     ]
 
 
-def _transcode_to_utf8(path: Path) -> bytes:
+def _decode_file(path: Path) -> CharsetMatch:
     # The library rates how much a sample resembles prose, and on codes and names that rating can
     # prefer Windows-1252 to valid UTF-8. An empty sample leaves the choice to which one decodes.
     match = from_path(
@@ -42,7 +47,7 @@ def _transcode_to_utf8(path: Path) -> bytes:
         raise InvalidInputError(
             "unsupported_file", "The file is not readable text. Save it as CSV (UTF-8) or XLSX."
         )
-    return match.output()
+    return match
 
 
 def _open_lines(content: bytes) -> TextIO:

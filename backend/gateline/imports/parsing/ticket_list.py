@@ -1,5 +1,6 @@
 """Reads and validates a whole ticket list."""
 
+import re
 from collections.abc import Callable, Iterator
 from dataclasses import dataclass
 from functools import lru_cache
@@ -12,12 +13,13 @@ from gateline.imports.parsing.codes import check_precision, parse_code
 from gateline.imports.parsing.files import open_tables
 from gateline.imports.parsing.header import Header, find_header
 from gateline.imports.parsing.statuses import StatusParser
-from gateline.imports.parsing.table import Row
-from gateline.imports.parsing.text import normalize_text, quote_value
+from gateline.imports.parsing.table import Row, Table, is_empty
+from gateline.imports.parsing.text import normalize_text, quote_value, quote_values
 from gateline.imports.schemas import ImportColumns, ImportOptions
 from gateline.tickets.models import TicketStatus
 
 PROGRESS_INTERVAL_ROWS = 1_000
+TOTALS_LABEL = re.compile(r"\s*(grand )?totals?\s*(:.*)?", re.IGNORECASE)
 
 ProgressCallback = Callable[[int], None]
 
@@ -39,6 +41,7 @@ class ListedTicket(NamedTuple):
 class TicketList:
     columns: ImportColumns
     tickets: list[ListedTicket]
+    warnings: list[str]
 
 
 def read_ticket_list(
@@ -61,7 +64,37 @@ def read_ticket_list(
         ticket_type=header.get_names(header.columns.ticket_type),
         status=header.get_names(header.columns.status_indexes),
     )
-    return TicketList(columns, tickets)
+    warnings = _list_encoding_warnings(header.table, tickets)
+    if not options.worksheet:
+        warnings += _list_sheet_warnings(header.table, tables)
+    return TicketList(columns, tickets, warnings)
+
+
+def _list_encoding_warnings(table: Table, tickets: list[ListedTicket]) -> list[str]:
+    """Show a decoded name: a file in another single-byte encoding also decodes as Windows-1252."""
+    if table.is_unicode:
+        return []
+    for ticket in tickets:
+        if ticket.holder_name and not ticket.holder_name.isascii():
+            return [
+                f"The file was read as Windows-1252, so row {ticket.row_number} has the name "
+                f"{quote_value(ticket.holder_name)}. If that is misspelled, save the list as "
+                '"CSV UTF-8" or XLSX and import it again.'
+            ]
+    return []
+
+
+def _list_sheet_warnings(selected_table: Table, tables: list[Table]) -> list[str]:
+    skipped_names = [
+        table.sheet_name
+        for table in tables
+        if table.sheet_name
+        and table is not selected_table
+        and not all(map(is_empty, table.leading_rows))
+    ]
+    if not skipped_names:
+        return []
+    return [f"Sheets skipped, with no recognized code column: {quote_values(skipped_names)}."]
 
 
 def _parse_tickets(header: Header, options: ImportOptions) -> Iterator[ListedTicket]:
@@ -97,8 +130,9 @@ def _read_ticket_rows(header: Header) -> Iterator[tuple[int, Row]]:
     rows = header.table.read_rows_below(header.row_number)
     for row_number, row in enumerate(rows, start=header.row_number + 1):
         padded_row = row + [""] * (len(header.cells) - len(row))
-        # Concatenated exports repeat the header.
-        if _join_cells(padded_row, indexes).strip() and row != header.cells:
+        is_repeated_header = row == header.cells
+        is_totals_row = TOTALS_LABEL.fullmatch(padded_row[header.columns.code[0]])
+        if _join_cells(padded_row, indexes).strip() and not (is_repeated_header or is_totals_row):
             yield row_number, padded_row
 
 

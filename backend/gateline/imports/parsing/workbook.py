@@ -20,7 +20,8 @@ from gateline.imports.parsing.table import HEADER_SEARCH_ROW_COUNT, Row, Table
 
 # Spreadsheets keep 15 significant digits of a number.
 SMALLEST_ROUNDED_NUMBER = 10**15
-ZERO_PADDING_FORMAT = re.compile(r"0+")
+# A digit placeholder or literal text in a number format, such as "T-"0000 or 000\-000.
+FORMAT_TOKEN = re.compile(r'0|"[^"]*"|\\.|[- ]')
 # openpyxl has no error type of its own for malformed content. SyntaxError covers XML errors.
 MALFORMED_WORKBOOK_ERRORS = (
     zipfile.BadZipFile,
@@ -104,5 +105,16 @@ def _format_cell(cell: ReadOnlyCell) -> str:
         return f"{value:.5E}"
     if value != int(value):
         return str(value)
-    padding = ZERO_PADDING_FORMAT.fullmatch(cell.number_format or "")
-    return str(int(value)).zfill(len(padding[0]) if padding else 0)
+    return _format_integer(int(value), cell.number_format or "")
+
+
+def _format_integer(value: int, number_format: str) -> str:
+    """Apply a format of digit placeholders and literal text. Ignore any other format."""
+    tokens = FORMAT_TOKEN.findall(number_format)
+    if "0" not in tokens or "".join(tokens) != number_format:
+        return str(value)
+    digits = str(value).zfill(tokens.count("0"))
+    # The first placeholder also takes the digits that exceed the format.
+    first_length = len(digits) - tokens.count("0") + 1
+    digit_groups = iter([digits[:first_length], *digits[first_length:]])
+    return "".join(next(digit_groups) if token == "0" else token.strip('"\\') for token in tokens)

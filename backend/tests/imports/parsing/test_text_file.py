@@ -22,6 +22,9 @@ VARIANTS = {
     "title rows": '"Autumn" gala; guests\n\n' + TEXT,
     "export details": "Code,GALA27\nExported,today\n" + TEXT,
     "repeated header": TEXT.replace("B2", "code,name,type\nB2"),
+    "repeated byte order mark": TEXT.replace("B2", '\ufeff"code",name,type\nB2'),
+    "totals label in the code column": TEXT + "Total,2,\n",
+    "invisible characters in a code": TEXT.replace("B2", "\u202aB2\u200b"),
     "upper-case header": TEXT.replace("code,name,type", "CODE,NAME,TYPE"),
     "decomposed accents": TEXT.replace("é", "e\u0301"),
     "no-break spaces": TEXT.replace(" ", "\xa0"),
@@ -73,6 +76,8 @@ def test_refuses_file_without_tickets(read_text, text):
     [
         (b"%PDF-1.7", "a PDF document"),
         (b"\xd0\xcf\x11\xe0\xa1\xb1", "an XLS workbook"),
+        (b"{\\rtf1", "an RTF document"),
+        (b"<html><table>", "an HTML or XML document"),
         (b"PK\x03\x04truncated", "damaged or is not an XLSX workbook"),
         (b"\x89PNG\x81\x8d\x90", "not readable text"),
     ],

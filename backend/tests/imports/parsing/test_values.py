@@ -12,6 +12,7 @@ from gateline.core.errors import ServiceError
         ('="000781"', "000781"),
         ("'tis", "'tis"),
         ("7E21", "7E21"),
+        ("TOTAL-1", "TOTAL-1"),
         ("1000200030004000", "1000200030004000"),
         ("x" * 256, "x" * 256),
     ],
@@ -43,6 +44,7 @@ def test_refuses_duplicate_code_and_names_both_rows(read_text):
     ("row", "expected_message"),
     [
         (",Total", "has no ticket code"),
+        ("-,Edda", "has no ticket code"),
         ("x" * 257 + ",Edda", "has a code longer than 256"),
         ("A\x001,Edda", "has a line break or another control character"),
         ("A1," + "n" * 1000, "has a holder name longer than"),
@@ -61,6 +63,25 @@ def test_keeps_formula_like_name_as_text(read_text, cell):
 def test_refuses_every_unknown_status_by_name(read_text):
     with pytest.raises(ServiceError, match=r'"pending", "waitlist"\. Row 3 .* --valid-status'):
         read_text("code,status\nA1,paid\nB2,Pending\nC3,waitlist\n")
+
+
+@pytest.mark.parametrize(
+    ("header", "cell"),
+    [
+        ("Order Status", "Refunded"),
+        ("Payment Status", "Refunded"),
+        ("Void status", "Voided"),
+        ("Refunded", "Yes"),
+    ],
+)
+def test_void_in_any_status_column_voids_ticket(read_text, header, cell):
+    assert read_text(f"Barcode,Attendee Status,{header}\nA1,Attending,{cell}\n")[0][3] == "void"
+
+
+def test_explicit_status_column_excludes_other_status_columns(read_text):
+    tickets = read_text("code,Status,Order status\nA1,valid,shipped\n", status_column="Status")
+
+    assert tickets[0][3] == "valid"
 
 
 def test_refuses_unpaid_ticket(read_text):

@@ -55,7 +55,14 @@ def test_refuses_unknown_sheet(tmp_path):
 
 @pytest.mark.parametrize(
     ("value", "number_format", "expected_code"),
-    [(781, "General", "781"), (781, "000000", "000781"), (4006381333931, "0", "4006381333931")],
+    [
+        (781, "General", "781"),
+        (781, "000000", "000781"),
+        (4006381333931, "0", "4006381333931"),
+        (12, '"T-"0000', "T-0012"),
+        (1234567, r"000\-000", "1234-567"),
+        (7300, "#,##0", "7300"),
+    ],
 )
 def test_reads_numeric_code_as_displayed(tmp_path, value, number_format, expected_code):
     workbook = build_workbook(Guests=[["Code"], [value]])
