@@ -12,9 +12,9 @@ from gateline.core.errors import InvalidInputError
 from gateline.core.limits import MAX_DEVICES_PER_REQUEST
 from gateline.core.settings import get_settings
 from gateline.devices import service
-from gateline.devices.models import Device, DeviceState
 from gateline.devices.schemas import DevicesCreate
 from gateline.events.service import list_gates
+from gateline.reports.formatting import format_device_state
 
 app = typer.Typer(help="Create, list, reset and revoke device codes.", no_args_is_help=True)
 
@@ -62,7 +62,7 @@ def list_devices(event_id: EventId) -> None:
             device.id,
             device.label,
             gate_names[device.gate_id] if device.gate_id else None,
-            _describe_state(device),
+            format_device_state(device),
             device.pending_count,
         )
         for device in devices
@@ -88,12 +88,6 @@ def revoke_device(device_id: DeviceId) -> None:
     with begin_session() as session:
         service.revoke_device(session, service.get_device(session, device_id))
     print_message(f"Revoked {device_id}. Its code no longer works.")
-
-
-def _describe_state(device: Device) -> str:
-    if device.state == DeviceState.PAIRED:
-        return "online" if device.online else "offline"
-    return device.state
 
 
 def _get_server_url(option_value: str | None) -> str:

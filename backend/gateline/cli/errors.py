@@ -13,6 +13,9 @@ from gateline.cli.output import print_message
 from gateline.core.errors import ServiceError
 from gateline.core.settings import ConfigurationError
 
+# Pydantic describes these fields' errors with a regular expression.
+FORMAT_HINTS = {"pin": "Use exactly 4 digits", "colour": 'Write it like "#20C7FF"'}
+
 
 class ErrorReportingGroup(TyperGroup):
     # Depending on the Typer release, the context is Click's class or a private copy of it.
@@ -53,5 +56,5 @@ def _describe_invalid_values(error: ValidationError) -> str:
     for problem in error.errors():
         field_name = to_snake(str(problem["loc"][0])).replace("_", " ")
         reason = problem["msg"].removeprefix("Value error, ").rstrip(".")
-        descriptions.append(f"Invalid {field_name}: {reason}.")
+        descriptions.append(f"Invalid {field_name}: {FORMAT_HINTS.get(field_name, reason)}.")
     return " ".join(descriptions)

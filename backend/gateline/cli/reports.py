@@ -4,6 +4,7 @@ from typing import Annotated
 import typer
 
 from gateline.cli.arguments import EventId, begin_event_session
+from gateline.cli.files import create_private_file
 from gateline.cli.output import (
     create_progress,
     format_count,
@@ -85,16 +86,11 @@ def send_closing_report(event_id: EventId) -> None:
 def _write_export_file(event_id: str, export: Export, path: Path) -> int:
     with (
         begin_event_session(event_id) as (session, event),
-        path.open("xb") as file,
+        create_private_file(path) as file,
         create_progress() as progress,
     ):
         progress.add_task(f"Writing {path}")
-        try:
-            return write_export(session, event, export, file)
-        except BaseException:
-            # A truncated file would read as a complete export with fewer rows.
-            path.unlink()
-            raise
+        return write_export(session, event, export, file)
 
 
 def _print_section(headers: list[str], rows: list[list[object]]) -> None:

@@ -1,25 +1,21 @@
 """Printable HTML sheets. Each is one file with its fonts and images embedded."""
 
 import base64
-import os
 from collections.abc import Iterable, Sequence
 from importlib.resources import files
 from pathlib import Path
 from typing import NamedTuple
 from urllib.parse import quote, urlencode
-from zoneinfo import ZoneInfo
 
 import segno
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
-from gateline.core.errors import ConflictError
+from gateline.cli.files import create_private_file
 from gateline.devices.schemas import DeviceCode
 from gateline.events.models import Event, Gate, TicketType
+from gateline.reports.formatting import format_period
 from gateline.tickets.models import Ticket
 from gateline.tickets.schemas import TicketRow
-
-# A sheet's codes pair devices or admit people, so only its owner may read it.
-SHEET_FILE_MODE = 0o600
 
 EMBEDDED_ASSETS = {
     "inter_latin": ("reports/static/inter-latin.woff2", "font/woff2"),
@@ -82,15 +78,10 @@ def _write_sheet(path: Path, template_name: str, event: Event, **variables: obje
     environment.filters["qr_code"] = _render_qr_code
     assets = {name: _encode_asset(*source) for name, source in EMBEDDED_ASSETS.items()}
     chunks = environment.get_template(template_name).generate(
-        event_name=event.name, event_period=_format_period(event), **assets, **variables
+        event_name=event.name, event_period=format_period(event), **assets, **variables
     )
-    try:
-        descriptor = os.open(path, os.O_WRONLY | os.O_CREAT | os.O_EXCL, SHEET_FILE_MODE)
-    except FileExistsError as error:
-        # The existing file may be the only record of earlier device codes.
-        raise ConflictError("file_exists", f"{path} exists. Choose another file name.") from error
-    with open(descriptor, "w", encoding="utf-8") as file:
-        file.writelines(chunks)
+    with create_private_file(path) as file:
+        file.writelines(chunk.encode() for chunk in chunks)
 
 
 def _render_qr_code(content: str) -> str:
@@ -100,10 +91,3 @@ def _render_qr_code(content: str) -> str:
 def _encode_asset(package_path: str, media_type: str) -> str:
     content = files("gateline").joinpath(package_path).read_bytes()
     return f"data:{media_type};base64,{base64.b64encode(content).decode()}"
-
-
-def _format_period(event: Event) -> str:
-    start = event.starts_at.astimezone(ZoneInfo(event.time_zone))
-    end = event.ends_at.astimezone(ZoneInfo(event.time_zone))
-    end_date = "" if end.date() == start.date() else f"{end:%a} {end.day} {end:%b}, "
-    return f"{start:%a} {start.day} {start:%b %Y}, {start:%H:%M} to {end_date}{end:%H:%M}"

@@ -1,9 +1,10 @@
-"""The wording of values that the monitor, the mails and the command line share."""
+"""The wording of values that the monitor, the mails, the sheets and the command line share."""
 
 from datetime import datetime, timedelta
 from zoneinfo import ZoneInfo
 
-from gateline.devices.models import DeviceState
+from gateline.devices.models import Device, DeviceState
+from gateline.events.models import Event
 from gateline.reports.schemas import DeviceStatus, EventSummary
 
 MISSING_VALUE = "\N{EN DASH}"
@@ -17,7 +18,7 @@ def format_battery(battery_pct: int | None) -> str:
     return MISSING_VALUE if battery_pct is None else f"{battery_pct}%"
 
 
-def format_device_state(device: DeviceStatus) -> str:
+def format_device_state(device: Device | DeviceStatus) -> str:
     if device.state == DeviceState.PAIRED:
         return "Online" if device.online else "Offline"
     return device.state.capitalize()
@@ -28,16 +29,16 @@ def format_duration(duration: timedelta) -> str:
     return f"{minutes} min" if minutes < 60 else f"{minutes // 60} h"
 
 
-def format_date_time(instant: datetime, summary: EventSummary) -> str:
-    local_time = instant.astimezone(ZoneInfo(summary.time_zone))
+def format_date_time(instant: datetime, event: Event | EventSummary) -> str:
+    local_time = instant.astimezone(ZoneInfo(event.time_zone))
     return f"{local_time:%a} {local_time.day} {local_time:%b %Y, %H:%M}"
 
 
-def format_period(summary: EventSummary) -> str:
-    start = format_date_time(summary.starts_at, summary)
-    if summary.ends_at - summary.starts_at < timedelta(days=1):
-        return f"{start} to {summary.ends_at.astimezone(ZoneInfo(summary.time_zone)):%H:%M}"
-    return f"{start} to {format_date_time(summary.ends_at, summary)}"
+def format_period(event: Event | EventSummary) -> str:
+    start = format_date_time(event.starts_at, event)
+    if event.ends_at - event.starts_at < timedelta(days=1):
+        return f"{start} to {event.ends_at.astimezone(ZoneInfo(event.time_zone)):%H:%M}"
+    return f"{start} to {format_date_time(event.ends_at, event)}"
 
 
 def format_precise_time(instant: datetime, summary: EventSummary) -> str:

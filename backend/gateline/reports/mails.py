@@ -36,9 +36,15 @@ def send_closing_report(session: Session, event: Event) -> None:
 
 
 def is_closing_report_due(now: datetime) -> ColumnElement[bool]:
-    return and_(
-        col(Event.closing_report_sent_at).is_(None),
-        or_(Event.status == EventStatus.ENDED, Event.ends_at <= now - CLOSING_REPORT_DELAY),
+    is_unsent = col(Event.closing_report_sent_at).is_(None)
+    was_extended_since_report = col(Event.closing_report_sent_at) < Event.ends_at
+    return or_(
+        and_(Event.status == EventStatus.ENDED, is_unsent),
+        and_(
+            Event.status != EventStatus.ENDED,
+            Event.ends_at <= now - CLOSING_REPORT_DELAY,
+            or_(is_unsent, was_extended_since_report),
+        ),
     )
 
 

@@ -14,7 +14,7 @@ def test_printed_code_pairs_at_given_gate(run_command, client, event, gate):
 def test_list_shows_label_gate_and_state(run_command, event, device):
     row = run_command("devices", "list", event.id).stdout.splitlines()[-1]
 
-    assert row.split() == [device.id, "North", "1", "North", "offline", "0"]
+    assert row.split() == [device.id, "North", "1", "North", "Offline", "0"]
 
 
 @pytest.mark.parametrize(

@@ -32,7 +32,7 @@ def test_create_event_reads_times_in_its_time_zone(session, run_command):
         ({"--ends-at": "2031-07-20"}, "is not a date and time"),
         ({"--ends-at": "2031-07-19 15:00"}, "must end later than it starts"),
         ({"--time-zone": "Berlin"}, "such as Europe/Berlin"),
-        ({"--pin": "12"}, "Invalid pin"),
+        ({"--pin": "12"}, "Invalid pin: Use exactly 4 digits."),
         ({"--organizer-email": "doors"}, "Invalid organizer email"),
     ],
 )

@@ -1,4 +1,5 @@
 import json
+import stat
 
 import pytest
 from typer.testing import CliRunner
@@ -25,7 +26,7 @@ def test_summary_prints_checked_in_count(admission, run_report):
     assert "Harbour Festival: 1 of 1 checked in" in run_report("summary").stdout
 
 
-def test_summary_prints_json_of_api(admission, run_report):
+def test_summary_prints_json(admission, run_report):
     assert json.loads(run_report("summary", "--json").stdout)["admissionCount"] == 1
 
 
@@ -47,13 +48,21 @@ def test_export_file_equals_download(
     assert path.read_bytes() == response.content
 
 
+def test_only_owner_can_read_export(run_report, tmp_path):
+    path = tmp_path / "export.csv"
+
+    run_report("attendance", "--output", path)
+
+    assert stat.S_IMODE(path.stat().st_mode) == 0o600
+
+
 def test_export_keeps_existing_file(run_report, tmp_path):
     path = tmp_path / "tickets.csv"
     path.write_text("original")
 
     result = run_report("attendance", "--output", path)
 
-    assert "File exists" in result.stderr
+    assert "exists. Choose another file name." in result.stderr
     assert path.read_text() == "original"
 
 

@@ -106,6 +106,25 @@ def test_scheduled_report_is_sent_when_status_is_ended(session, event, inbox):
     assert len(inbox.messages) == 1
 
 
+def test_extended_event_gets_report_after_new_end(session, ended_event, inbox):
+    ended_event.closing_report_sent_at = ended_event.ends_at - timedelta(hours=1)
+    session.commit()
+
+    tasks.send_due_closing_reports()
+
+    assert len(inbox.messages) == 1
+
+
+def test_event_ended_early_gets_no_second_report(session, ended_event, inbox):
+    ended_event.status = "ended"
+    ended_event.closing_report_sent_at = ended_event.ends_at - timedelta(hours=1)
+    session.commit()
+
+    tasks.send_due_closing_reports()
+
+    assert inbox.messages == []
+
+
 def test_requested_report_does_not_cancel_scheduled_report(ended_event, inbox):
     tasks.send_requested_closing_report(ended_event.id)
 

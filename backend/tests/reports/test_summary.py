@@ -8,20 +8,20 @@ from tests.factories import build_bypass, build_scan, create_scans
 
 
 @pytest.fixture
-def seven_of_thirteen(session, event, ticket_type, device):
+def partly_used_tickets(session, event, ticket_type, device):
     tickets = [factories.create_ticket(session, ticket_type) for _ in range(14)]
     create_scans(session, device, *map(build_scan, tickets[:7]))
     void_tickets(session, event, [tickets[-1].code])
     session.commit()
 
 
-def test_summary_total_excludes_void_tickets(seven_of_thirteen, get_summary):
+def test_summary_total_excludes_void_tickets(partly_used_tickets, get_summary):
     summary = get_summary()
 
     assert (summary["usedTicketCount"], summary["ticketCount"]) == (7, 13)
 
 
-def test_attendance_export_agrees_with_summary(seven_of_thirteen, get_export_rows):
+def test_attendance_export_agrees_with_summary(partly_used_tickets, get_export_rows):
     counts = Counter(row["attendance"] for row in get_export_rows("attendance"))
 
     assert counts == {"checked_in": 7, "not_checked_in": 6, "void": 1}

@@ -21,6 +21,6 @@ receives the ticket list.
 </div>
 <footer>
   <p>Open Gateline and tap <strong>Scan pairing code</strong>, or type the code.</p>
-  <p class="identifier">{{ card.device_id }}</p>
+  <p>For the organizer: <span class="identifier">{{ card.device_id }}</span></p>
 </footer>
 {% endblock %}
