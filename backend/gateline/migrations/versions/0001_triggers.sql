@@ -18,14 +18,16 @@ BEGIN
 END
 $$;
 
--- The depth condition keeps the updates of stamp_tickets from being recorded again.
 CREATE TRIGGER ticket_record_insert AFTER INSERT ON ticket
 REFERENCING NEW TABLE AS written_ticket
-FOR EACH STATEMENT WHEN (pg_trigger_depth() = 0) EXECUTE FUNCTION record_ticket_write();
+FOR EACH STATEMENT EXECUTE FUNCTION record_ticket_write();
 
+-- The condition keeps the updates of stamp_tickets from being recorded again. A condition on
+-- pg_trigger_depth() would also skip the writes of a dashboard's own triggers.
 CREATE TRIGGER ticket_record_update AFTER UPDATE ON ticket
 REFERENCING NEW TABLE AS written_ticket
-FOR EACH STATEMENT WHEN (pg_trigger_depth() = 0) EXECUTE FUNCTION record_ticket_write();
+FOR EACH STATEMENT WHEN (current_setting('gateline.is_stamping', true) IS DISTINCT FROM 'on')
+EXECUTE FUNCTION record_ticket_write();
 
 -- A bypass of an unknown code counts for the ticket that is later created with that code.
 CREATE FUNCTION attach_bypasses(target_event_id text) RETURNS void
@@ -55,6 +57,7 @@ DECLARE
     base_time timestamptz;
 BEGIN
     PERFORM lock_ticket_changes(NEW.event_id);
+    PERFORM set_config('gateline.is_stamping', 'on', true);
     IF NEW.is_insert THEN
         PERFORM attach_bypasses(NEW.event_id);
     END IF;
@@ -65,6 +68,7 @@ BEGIN
     UPDATE ticket SET updated_at = base_time + written.ordinal * interval '1 microsecond'
     FROM unnest(NEW.ticket_ids) WITH ORDINALITY AS written (id, ordinal)
     WHERE ticket.id = written.id;
+    PERFORM set_config('gateline.is_stamping', 'off', true);
 
     DELETE FROM ticket_write WHERE id = NEW.id;
     PERFORM pg_notify('gateline_changes', 'tickets:' || NEW.event_id);
