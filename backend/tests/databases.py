@@ -7,9 +7,11 @@ from sqlalchemy import make_url
 
 from tests.servers import wait_until
 
-DEFAULT_DATABASE_URL = "postgresql://postgres:postgres@127.0.0.1:5432/postgres"
+DEFAULT_DATABASE_URL = "postgresql://postgres:postgres@127.0.0.1:5432/gateline"
+# Excludes autovacuum workers, which only a superuser may terminate.
+OWN_CONNECTIONS = "FROM pg_stat_activity WHERE usename = current_user"
 OTHER_CONNECTIONS = (
-    "FROM pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()"
+    f"{OWN_CONNECTIONS} AND datname = current_database() AND pid <> pg_backend_pid()"
 )
 
 # Read at import, before the fixtures point DATABASE_URL at the run's own database.
@@ -27,14 +29,18 @@ def execute_on_cluster(statement):
 
 
 @contextmanager
-def create_temporary_database():
+def create_temporary_database(options="ENCODING UTF8"):
     """Yield the URL of a new, empty database, and drop the database afterwards."""
     database_name = f"gateline_test_{uuid.uuid4().hex}"
-    execute_on_cluster(f"CREATE DATABASE {database_name}")
+    execute_on_cluster(f"CREATE DATABASE {database_name} TEMPLATE template0 {options}")
     try:
         yield build_database_url(database_name)
     finally:
-        execute_on_cluster(f"DROP DATABASE {database_name} WITH (FORCE)")
+        # DROP DATABASE WITH (FORCE) requires a superuser while autovacuum is running.
+        execute_on_cluster(
+            f"SELECT pg_terminate_backend(pid) {OWN_CONNECTIONS} AND datname = '{database_name}'"
+        )
+        execute_on_cluster(f"DROP DATABASE {database_name}")
 
 
 def insert_ticket(connection, ticket_type, code):
@@ -51,5 +57,9 @@ def count_connections(database_url, condition):
         return connection.execute(f"SELECT {OTHER_CONNECTIONS} AND {condition}").rowcount
 
 
+def count_blocked_queries(database_url):
+    return count_connections(database_url, "wait_event_type = 'Lock'")
+
+
 def wait_for_blocked_query(database_url):
-    wait_until(lambda: count_connections(database_url, "wait_event_type = 'Lock'") > 0)
+    wait_until(lambda: count_blocked_queries(database_url) > 0)

@@ -49,15 +49,23 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
     name,
   ]);
   if (rows.length === 0) {
-    await queryDatabase(maintenanceUrl, `CREATE DATABASE ${escapeIdentifier(name)}`);
+    await queryDatabase(
+      maintenanceUrl,
+      `CREATE DATABASE ${escapeIdentifier(name)} TEMPLATE template0 ENCODING UTF8`,
+    );
   }
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
+  const maintenanceUrl = replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE_NAME);
+  const name = getDatabaseName(databaseUrl);
+  // DROP DATABASE WITH (FORCE) requires a superuser while autovacuum is running.
   await queryDatabase(
-    replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE_NAME),
-    `DROP DATABASE IF EXISTS ${escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`,
+    maintenanceUrl,
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+    [name],
   );
+  await queryDatabase(maintenanceUrl, `DROP DATABASE IF EXISTS ${escapeIdentifier(name)}`);
 }
 
 export async function migrateDatabase(databaseUrl: string): Promise<void> {

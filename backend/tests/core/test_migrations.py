@@ -1,8 +1,10 @@
+import pytest
 from alembic import command
 from sqlalchemy import CheckConstraint, inspect
 from sqlmodel import SQLModel
 
 from gateline.core.database import get_engine
+from gateline.core.errors import ConflictError
 from gateline.core.migrations import apply_migrations, build_alembic_config
 from tests.databases import create_temporary_database
 
@@ -33,3 +35,11 @@ def test_migrating_again_keeps_data(database_url, session, ticket):
 
     session.refresh(ticket)
     assert ticket.code == code
+
+
+def test_migration_refuses_database_that_is_not_utf8():
+    with (
+        create_temporary_database("ENCODING SQL_ASCII LOCALE 'C'") as database_url,
+        pytest.raises(ConflictError, match="encoding SQL_ASCII"),
+    ):
+        apply_migrations(database_url)
