@@ -27,7 +27,7 @@ class BypassReason(StrEnum):
     OTHER = "other"
 
 
-# The device results with which a person went in.
+# The device results that count as admissions.
 ADMISSION_RESULTS = (ScanResult.VALID, ScanResult.BYPASS_ADMITTED)
 
 

@@ -33,7 +33,7 @@ def repair_text(value: object) -> object:
     return replace_unstorable_characters(value) if isinstance(value, str) else value
 
 
-# A scan records something that happened, so unstorable characters do not get it rejected.
+# A rejected scan is a lost record, so unstorable characters are replaced instead.
 RepairedText = BeforeValidator(repair_text)
 RawCode = Annotated[str, StringConstraints(max_length=MAX_CODE_LENGTH), RepairedText]
 BypassNote = Annotated[str, StringConstraints(max_length=MAX_BYPASS_NOTE_LENGTH), RepairedText]

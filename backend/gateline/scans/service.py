@@ -1,6 +1,6 @@
 """Stores uploaded scans and applies the conflict rule."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 
 from psycopg import Cursor
 from psycopg.rows import DictRow
@@ -20,7 +20,7 @@ from gateline.scans.schemas import (
 from gateline.tickets.queries import list_tickets_by_id
 
 LOCK_TIMEOUT = "10s"
-UNKNOWN_REFERENCE_ERROR = "ticketId is not a ticket of this event, or id is used in another event"
+UNKNOWN_REFERENCE_ERROR = "The event has no such ticketId or rawCode, or id is in another event"
 
 scan_list_adapter = TypeAdapter(list[ScanUpload])
 
@@ -29,24 +29,24 @@ def store_scans(
     session: Session, device: Device, batch: Sequence[ScanUpload | MalformedScan]
 ) -> None:
     """Store the well-formed scans of `batch` that are new and refer to the device's event."""
+    event_id = device.event_id
     cursor = open_cursor(session)
     cursor.execute(statements.CONFIGURE_TRANSACTION, [LOCK_TIMEOUT])
     scans = [scan for scan in batch if isinstance(scan, ScanUpload)]
-    scans = _match_bypasses(cursor, device.event_id, scans)
-    ticket_ids = _lock_tickets(cursor, device.event_id, scans)
+    scans = _match_by_code(cursor, event_id, scans, filter(_is_unmatched_bypass, scans))
+    ticket_ids = _lock_tickets(cursor, statements.LOCK_TICKETS, event_id, scans)
 
-    if any(map(_is_unmatched_bypass, scans)):
-        # A ticket with the bypassed code may be committing now. Under this lock, either the
+    if unmatched_scans := [scan for scan in scans if _lacks_ticket(scan, ticket_ids)]:
+        # A ticket with the scanned code may be committing now. Under this lock, either the
         # ticket is visible here, or its trigger will see the bypass.
-        cursor.execute(statements.LOCK_TICKET_CHANGES, [device.event_id])
-        scans = _match_bypasses(cursor, device.event_id, scans)
-        ticket_ids = _lock_tickets(cursor, device.event_id, scans)
+        cursor.execute(statements.LOCK_TICKET_CHANGES, [event_id])
+        scans = _match_by_code(cursor, event_id, scans, unmatched_scans)
+        ticket_ids = _lock_tickets(cursor, statements.LOCK_TICKETS_WITHOUT_WAITING, event_id, scans)
 
     scans = [scan for scan in scans if scan.ticket_id is None or scan.ticket_id in ticket_ids]
     scans_json = scan_list_adapter.dump_json(scans).decode()
     cursor.execute(
-        statements.INSERT_SCANS,
-        {"event_id": device.event_id, "device_id": device.id, "scans": scans_json},
+        statements.INSERT_SCANS, {"event_id": event_id, "device_id": device.id, "scans": scans_json}
     )
     cursor.execute(statements.RESOLVE_ADMISSIONS, [list(ticket_ids)])
 
@@ -83,25 +83,37 @@ def _is_unmatched_bypass(scan: ScanUpload) -> bool:
     return scan.ticket_id is None and scan.result == ScanResult.BYPASS_ADMITTED
 
 
-def _match_bypasses(
-    cursor: Cursor[DictRow], event_id: str, scans: list[ScanUpload]
+def _lacks_ticket(scan: ScanUpload, ticket_ids: set[str]) -> bool:
+    # A ticket that is imported again after a database restore has the same code and a new id.
+    has_unknown_ticket_id = scan.ticket_id is not None and scan.ticket_id not in ticket_ids
+    return has_unknown_ticket_id or _is_unmatched_bypass(scan)
+
+
+def _match_by_code(
+    cursor: Cursor[DictRow],
+    event_id: str,
+    scans: list[ScanUpload],
+    unmatched_scans: Iterable[ScanUpload],
 ) -> list[ScanUpload]:
-    """Set the ticket_id of each bypass whose code was unknown to the phone but is known here."""
-    codes = [scan.raw_code for scan in scans if _is_unmatched_bypass(scan)]
-    if not codes:
+    """Return `scans`, with the ticket_id of each of `unmatched_scans` whose code is known here."""
+    codes_by_scan_id = {scan.id: scan.raw_code for scan in unmatched_scans}
+    if not codes_by_scan_id:
         return scans
+    codes = list(codes_by_scan_id.values())
     rows = cursor.execute(statements.FIND_TICKETS_BY_CODE, [event_id, codes])
     ticket_ids_by_code = {row["code"]: row["id"] for row in rows}
     return [
-        scan.model_copy(update={"ticket_id": ticket_ids_by_code.get(scan.raw_code)})
-        if _is_unmatched_bypass(scan)
+        scan.model_copy(update={"ticket_id": ticket_ids_by_code[scan.raw_code]})
+        if scan.id in codes_by_scan_id and scan.raw_code in ticket_ids_by_code
         else scan
         for scan in scans
     ]
 
 
-def _lock_tickets(cursor: Cursor[DictRow], event_id: str, scans: list[ScanUpload]) -> set[str]:
+def _lock_tickets(
+    cursor: Cursor[DictRow], statement: str, event_id: str, scans: list[ScanUpload]
+) -> set[str]:
     """Lock the tickets of `scans`, and return the ids of those that belong to the event."""
     ticket_ids = [scan.ticket_id for scan in scans if scan.ticket_id]
-    rows = cursor.execute(statements.LOCK_TICKETS, [ticket_ids])
+    rows = cursor.execute(statement, [ticket_ids])
     return {row["id"] for row in rows if row["event_id"] == event_id}

@@ -11,6 +11,7 @@ from gateline.events.dependencies import EventDep
 from gateline.tickets import service
 from gateline.tickets.broadcaster import ChangeBroadcaster
 from gateline.tickets.cursors import CURSOR_PATTERN, decode_cursor
+from gateline.tickets.dependencies import UpsertLimit
 from gateline.tickets.feed import Subscription
 from gateline.tickets.schemas import TicketChanges, TicketPage, TicketsUpsert, UpsertCounts
 
@@ -67,7 +68,7 @@ async def stream_changes(
     )
 
 
-@organizer_router.put("/events/{event_id}/tickets")
+@organizer_router.put("/events/{event_id}/tickets", dependencies=[UpsertLimit])
 def upsert_tickets(session: SessionDep, event: EventDep, body: TicketsUpsert) -> UpsertCounts:
     """Insert or update tickets by code, all or none."""
     return service.save_tickets(session, event, body.tickets)

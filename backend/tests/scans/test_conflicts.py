@@ -11,11 +11,11 @@ from gateline.tickets.models import Ticket
 from tests import factories
 from tests.factories import build_bypass, build_device_headers, build_scan, create_scans
 
-DOORS_OPEN = datetime(2030, 5, 1, 18, tzinfo=UTC)
+START_TIME = datetime(2030, 5, 1, 18, tzinfo=UTC)
 
 
 def format_minute(minute):
-    return (DOORS_OPEN + timedelta(minutes=minute)).isoformat()
+    return (START_TIME + timedelta(minutes=minute)).isoformat()
 
 
 def list_outcomes(session):
@@ -38,7 +38,7 @@ def test_earliest_scan_stays_valid_in_every_upload_order(session, ticket, device
         ("ALREADY_USED", True),
         ("ALREADY_USED", True),
     ]
-    assert (ticket.first_scan_at, ticket.first_scan_device_id) == (DOORS_OPEN, devices[0].id)
+    assert (ticket.first_scan_at, ticket.first_scan_device_id) == (START_TIME, devices[0].id)
 
 
 def test_conflict_keeps_device_result(session, ticket, device):
@@ -79,7 +79,7 @@ def test_earlier_refusal_does_not_displace_valid_scan(session, ticket, device, r
     create_scans(session, device, build_scan(ticket, result=result, scannedAt=format_minute(0)))
 
     assert list_outcomes(session) == [(result, False), ("VALID", False)]
-    assert ticket.first_scan_at == DOORS_OPEN + timedelta(minutes=1)
+    assert ticket.first_scan_at == START_TIME + timedelta(minutes=1)
 
 
 def test_earlier_bypass_makes_valid_scan_a_conflict(session, ticket, device):
@@ -99,11 +99,11 @@ def test_later_bypass_is_not_remarked(session, ticket, device):
 
 
 def test_later_scan_keeps_first_scan_time_written_by_dashboard(session, ticket_type, device):
-    ticket = factories.create_ticket(session, ticket_type, first_scan_at=DOORS_OPEN)
+    ticket = factories.create_ticket(session, ticket_type, first_scan_at=START_TIME)
 
     create_scans(session, device, build_scan(ticket, scannedAt=format_minute(5)))
 
-    assert ticket.first_scan_at == DOORS_OPEN
+    assert ticket.first_scan_at == START_TIME
 
 
 def test_concurrent_uploads_leave_only_earliest_scans_valid(server, session, event, ticket_type):
@@ -128,4 +128,4 @@ def test_concurrent_uploads_leave_only_earliest_scans_valid(server, session, eve
 
     assert {response.status_code for response in responses} == {200}
     assert list_outcomes(session) == [("VALID", False)] * 20 + [("ALREADY_USED", True)] * 140
-    assert set(session.exec(select(Ticket.first_scan_at))) == {DOORS_OPEN}
+    assert set(session.exec(select(Ticket.first_scan_at))) == {START_TIME}

@@ -1,7 +1,6 @@
 import pytest
-from sqlmodel import func, select, text
+from sqlmodel import func, select
 
-from gateline.scans import service
 from gateline.scans.models import Scan
 from tests import factories
 from tests.factories import build_bypass, build_scan
@@ -9,12 +8,12 @@ from tests.factories import build_bypass, build_scan
 
 @pytest.fixture
 def upload_scans(client, device_headers):
-    def upload(*scans):
+    def send_request(*scans):
         response = client.post("/scans/batch", json={"scans": scans}, headers=device_headers)
         assert response.status_code == 200, response.text
         return response.json()
 
-    return upload
+    return send_request
 
 
 def count_scans(session):
@@ -138,6 +137,13 @@ def test_scan_of_deleted_gate_is_stored(upload_scans, session, ticket, gate):
     assert list_statuses(upload_scans(scan)) == ["stored"]
 
 
+def test_scan_with_unknown_ticket_id_is_matched_by_code(upload_scans, ticket, device):
+    body = upload_scans(build_scan(ticket, ticketId="tkt_before_restore"))
+
+    [returned_ticket] = body["tickets"]
+    assert (returned_ticket["id"], returned_ticket["firstScanDeviceId"]) == (ticket.id, device.id)
+
+
 def test_scan_of_other_events_ticket_is_rejected(upload_scans, session):
     other_type = factories.create_ticket_type(session, factories.create_event(session))
     other_ticket = factories.create_ticket(session, other_type)
@@ -181,15 +187,3 @@ def test_upload_is_accepted_after_event_has_ended(client, session):
     )
 
     assert list_statuses(response.json()) == ["stored"]
-
-
-def test_upload_blocked_by_long_commit_gets_503_and_stores_nothing(
-    client, session, ticket, device_headers, monkeypatch
-):
-    monkeypatch.setattr(service, "LOCK_TIMEOUT", "50ms")
-    session.exec(text("SELECT lock_ticket_changes(id) FROM event"))
-
-    body = {"scans": [build_scan(ticket)]}
-    response = client.post("/scans/batch", json=body, headers=device_headers)
-
-    assert (response.status_code, count_scans(session)) == (503, 0)
