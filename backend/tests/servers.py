@@ -12,6 +12,8 @@ import httpx2
 
 WAIT_TIMEOUT_SECONDS = 60
 POLL_INTERVAL_SECONDS = 0.02
+# A reused connection fails if uvicorn closes it at the same moment for being idle.
+CLIENT_HEADERS = {"Connection": "close"}
 
 
 @dataclass
@@ -45,7 +47,9 @@ def start_server(*uvicorn_arguments, **environment):
     with (
         tempfile.TemporaryDirectory() as directory,
         open(Path(directory, "server.log"), "w") as log_file,
-        httpx2.Client(base_url=url, timeout=WAIT_TIMEOUT_SECONDS, trust_env=False) as client,
+        httpx2.Client(
+            base_url=url, headers=CLIENT_HEADERS, timeout=WAIT_TIMEOUT_SECONDS, trust_env=False
+        ) as client,
         subprocess.Popen(
             [*command, *uvicorn_arguments],
             cwd=directory,

@@ -1,8 +1,14 @@
 """The colours of ticket types that are created without one."""
 
 DEFAULT_COLOURS = [
-    *("#20C7FF", "#A78BFA", "#FBBF24", "#34D399"),
-    *("#F472B6", "#FB923C", "#A3E635", "#94A3B8"),
+    "#20C7FF",
+    "#A78BFA",
+    "#FBBF24",
+    "#34D399",
+    "#F472B6",
+    "#FB923C",
+    "#A3E635",
+    "#94A3B8",
 ]
 
 

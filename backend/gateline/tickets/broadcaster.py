@@ -27,7 +27,7 @@ class ChangeBroadcaster:
         """Hold the process's LISTEN connection, and reopen it whenever it is lost."""
         while True:
             try:
-                await self._listen()
+                await self._listen_for_notifications()
             except Exception as error:  # noqa: BLE001 - the streams must outlive any failure
                 log_error("The LISTEN connection failed; reconnecting", error)
                 await asyncio.sleep(RETRY_DELAY_SECONDS)
@@ -55,7 +55,7 @@ class ChangeBroadcaster:
             if not feed.subscriptions:
                 self._feeds.pop(claims.event_id).stop()
 
-    async def _listen(self) -> None:
+    async def _listen_for_notifications(self) -> None:
         url = get_engine().url.set(drivername="postgresql").render_as_string(hide_password=False)
         async with await psycopg.AsyncConnection.connect(
             url, autocommit=True, application_name=LISTENER_APPLICATION_NAME, **CONNECTION_OPTIONS

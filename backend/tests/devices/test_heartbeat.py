@@ -8,13 +8,13 @@ from tests import factories
 
 @pytest.fixture
 def send_heartbeat(client, session, device, device_headers):
-    def send(**overrides):
+    def send_request(**overrides):
         body = factories.build_heartbeat(**overrides)
         response = client.post(f"/devices/{device.id}/heartbeat", json=body, headers=device_headers)
         session.refresh(device)
         return response
 
-    return send
+    return send_request
 
 
 def test_heartbeat_stores_device_status(send_heartbeat, device):

@@ -16,10 +16,12 @@ from tests.streams import open_stream
 @pytest.fixture
 def stream(server, session, device, ticket):
     with open_stream(server, device) as stream:
-        # The first event shows that the notifications of the fixtures' rows are in the past.
-        ticket.holder_name = "First Change"
-        session.commit()
-        stream.read_tickets()
+        # The first change may be read by the stream's initial query. The second needs LISTEN,
+        # so after it no notification of the fixtures' rows is pending.
+        for holder_name in ("First Change", "Second Change"):
+            ticket.holder_name = holder_name
+            session.commit()
+            stream.read_tickets()
         yield stream
 
 

@@ -19,7 +19,7 @@ def simulate_outage(database_url, session):
     """End all connections and refuse new ones, as a restart does, except for the yielded one."""
 
     @contextmanager
-    def simulate():
+    def block_connections():
         session.expunge_all()
         session.close()
         with psycopg.connect(database_url, autocommit=True) as connection:
@@ -31,7 +31,7 @@ def simulate_outage(database_url, session):
             finally:
                 execute_on_cluster(f"{alter_database} true")
 
-    return simulate
+    return block_connections
 
 
 @pytest.fixture
@@ -71,6 +71,13 @@ def test_request_during_outage_gets_503(server, simulate_outage):
 
     assert response.status_code == 503
     assert response.json()["error"]["code"] == "database_unavailable"
+
+
+def test_log_names_cause_of_connection_failure(server, simulate_outage):
+    with simulate_outage():
+        server.client.get("/health")
+
+    assert "psycopg.OperationalError: connection failed" in server.read_log()
 
 
 def test_first_request_after_outage_succeeds(server, simulate_outage):

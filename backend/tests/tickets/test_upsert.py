@@ -14,13 +14,13 @@ NO_CHANGES = {"added": 0, "changed": 0, "voided": 0, "unchanged": 0}
 
 @pytest.fixture
 def put_tickets(organizer_client, session, event, ticket_type):
-    def put(*tickets):
+    def send_request(*tickets):
         body = {"tickets": [{"ticketTypeId": ticket_type.id} | ticket for ticket in tickets]}
         response = organizer_client.put(f"/organizer/events/{event.id}/tickets", json=body)
         session.expire_all()
         return response.json()
 
-    return put
+    return send_request
 
 
 def list_codes(session):
