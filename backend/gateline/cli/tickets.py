@@ -22,7 +22,9 @@ from gateline.tickets.search import list_issued_tickets, search_tickets
 MAX_ISSUE_COUNT = 10_000
 MAX_LISTED_TICKETS = 100
 
-app = typer.Typer(help="Import, issue, find and void tickets.", no_args_is_help=True)
+TicketCodes = Annotated[list[str], typer.Argument(help="The tickets' codes.")]
+
+app = typer.Typer(help="Import, issue, find, void and restore tickets.", no_args_is_help=True)
 app.command("import")(import_tickets)
 
 
@@ -106,13 +108,18 @@ def list_tickets(
 
 
 @app.command("void")
-def void_tickets(
-    event_id: EventId,
-    codes: Annotated[list[str], typer.Argument(help="The tickets' codes.")],
-) -> None:
+def void_tickets(event_id: EventId, codes: TicketCodes) -> None:
     """Void tickets, so that the gates refuse them."""
     with begin_event_session(event_id) as (session, event):
         voided_count = service.void_tickets(session, event, codes)
     print_message(f"Voided {format_count(voided_count, 'ticket')}.")
     if already_void_count := len(set(codes)) - voided_count:
         print_message(f"Already void: {format_count(already_void_count, 'ticket')}.")
+
+
+@app.command("restore")
+def restore_tickets(event_id: EventId, codes: TicketCodes) -> None:
+    """Make void tickets valid again."""
+    with begin_event_session(event_id) as (session, event):
+        restored_count = service.restore_tickets(session, event, codes)
+    print_message(f"Restored {format_count(restored_count, 'ticket')}.")

@@ -45,7 +45,9 @@ def import_ticket_list(
         rows = _build_rows(ticket_list, ticket_types, retained_type_ids)
         if options.void_missing:
             rows = chain(rows, _list_unlisted_issued_rows(session, event, ticket_list))
-        counts = upsert_tickets(session, event, rows, void_missing=options.void_missing)
+        counts = upsert_tickets(
+            session, event, rows, void_missing=options.void_missing, is_import=True
+        )
         if options.dry_run:
             savepoint.rollback()
 

@@ -1,5 +1,6 @@
 """Conditions that do not prevent an import, but that the organizer should know of."""
 
+from collections import defaultdict
 from collections.abc import Iterable
 
 from sqlmodel import Session, select
@@ -8,6 +9,9 @@ from gateline.events.models import Event, TicketType
 from gateline.events.service import list_gates
 from gateline.imports.parsing.ticket_list import TicketList
 from gateline.tickets.models import Ticket, TicketStatus
+
+RESTORED_WARNING = "Void tickets that the file makes valid again"
+KEPT_VOID_WARNING = "Tickets that are valid in the file, but were voided here and stay void"
 
 
 def list_gate_warnings(
@@ -24,18 +28,16 @@ def list_status_warnings(session: Session, event: Event, ticket_list: TicketList
     if not ticket_list.columns.status:
         return ["No status column was recognized, so every new ticket is valid."]
 
-    statement = select(Ticket.code).where(
+    statement = select(Ticket.code, Ticket.is_voided_by_import).where(
         Ticket.event_id == event.id, Ticket.status == TicketStatus.VOID
     )
-    void_codes = set(session.exec(statement))
-    row_numbers = [
-        ticket.row_number
-        for ticket in ticket_list.tickets
-        if ticket.status is TicketStatus.VALID and ticket.code in void_codes
-    ]
-    if not row_numbers:
-        return []
+    is_restorable_by_code = dict(session.exec(statement).all())
+    row_numbers_by_warning: dict[str, list[int]] = defaultdict(list)
+    for ticket in ticket_list.tickets:
+        if ticket.status is TicketStatus.VALID and ticket.code in is_restorable_by_code:
+            warning = RESTORED_WARNING if is_restorable_by_code[ticket.code] else KEPT_VOID_WARNING
+            row_numbers_by_warning[warning].append(ticket.row_number)
     return [
-        f"Void tickets that the file makes valid again: {len(row_numbers):,}. "
-        f"The first is in row {row_numbers[0]}."
+        f"{warning}: {len(row_numbers):,}. The first is in row {row_numbers[0]}."
+        for warning, row_numbers in row_numbers_by_warning.items()
     ]

@@ -10,6 +10,7 @@ from sqlalchemy import (
     Index,
     String,
     UniqueConstraint,
+    false,
 )
 from sqlmodel import Field, SQLModel
 
@@ -52,6 +53,8 @@ class Ticket(SQLModel, table=True):
     status: TicketStatus = Field(
         default=TicketStatus.VALID, sa_column=enum_column(TicketStatus, TicketStatus.VALID)
     )
+    # An import restores only these: a shop's export does not know of a void made here.
+    is_voided_by_import: bool = Field(default=False, sa_column_kwargs={"server_default": false()})
     first_scan_at: datetime | None = None
     first_scan_device_id: str | None = Field(default=None, foreign_key="device.id")
     # The ticket_stamp trigger overwrites this at commit: unique per event, in commit order.

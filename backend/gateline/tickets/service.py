@@ -69,18 +69,27 @@ def issue_tickets(
 
 
 def void_tickets(session: Session, event: Event, codes: Sequence[str]) -> int:
-    """Void the tickets with `codes`, or none if a code is unknown. Return how many were valid."""
+    return _set_status(session, event, codes, TicketStatus.VOID)
+
+
+def restore_tickets(session: Session, event: Event, codes: Sequence[str]) -> int:
+    return _set_status(session, event, codes, TicketStatus.VALID)
+
+
+def _set_status(session: Session, event: Event, codes: Sequence[str], status: TicketStatus) -> int:
+    """Set `status` for all of `codes`, or for none if one is unknown. Return how many changed."""
     statement = select(Ticket).where(Ticket.event_id == event.id, col(Ticket.code).in_(codes))
     tickets = session.exec(statement.order_by(Ticket.id).with_for_update(key_share=True)).all()
     if unknown_codes := set(codes) - {ticket.code for ticket in tickets}:
         message = f"The event has no ticket with the code {min(unknown_codes)!r}."
         raise NotFoundError("ticket_not_found", message)
 
-    valid_tickets = [ticket for ticket in tickets if ticket.status == TicketStatus.VALID]
-    for ticket in valid_tickets:
-        ticket.status = TicketStatus.VOID
+    changed_count = sum(ticket.status != status for ticket in tickets)
+    for ticket in tickets:
+        ticket.status = status
+        ticket.is_voided_by_import = False
     session.flush()
-    return len(valid_tickets)
+    return changed_count
 
 
 def _convert_to_row(ticket: TicketInput) -> TicketRow:

@@ -20,7 +20,7 @@ CREATE_TEMPORARY_TABLES = """
         code text, ticket_type_id text, holder_name text, status text
     );
     CREATE TEMPORARY TABLE ticket_difference (
-        LIKE ticket_input, id text, kind text, is_in_input boolean
+        LIKE ticket_input, id text, kind text, is_in_input boolean, is_voided_by_import boolean
     )
 """
 
@@ -34,13 +34,18 @@ COMPUTE_DIFFERENCE = """
                 WHEN stored.status = 'valid' AND merged.status = 'void' THEN 'voided'
                 ELSE 'changed'
            END,
-           input.code IS NOT NULL
+           input.code IS NOT NULL,
+           CASE WHEN merged.status = stored.status THEN stored.is_voided_by_import
+                ELSE merged.status = 'void' AND %(is_import)s
+           END
     FROM ticket_input AS input
     FULL JOIN (SELECT * FROM ticket WHERE event_id = %(event_id)s) AS stored USING (code),
     LATERAL (
         SELECT coalesce(input.ticket_type_id, stored.ticket_type_id) AS ticket_type_id,
                nullif(coalesce(input.holder_name, stored.holder_name), '') AS holder_name,
                CASE WHEN input.code IS NULL AND %(void_missing)s THEN 'void'
+                    WHEN stored.status = 'void' AND %(is_import)s AND NOT stored.is_voided_by_import
+                        THEN 'void'
                     ELSE coalesce(input.status, stored.status, 'valid')
                END AS status
     ) AS merged
@@ -58,14 +63,16 @@ APPLY_DIFFERENCE = """
     UPDATE ticket
     SET ticket_type_id = difference.ticket_type_id,
         holder_name = difference.holder_name,
-        status = difference.status
+        status = difference.status,
+        is_voided_by_import = difference.is_voided_by_import
     FROM ticket_difference AS difference
     WHERE ticket.id = difference.id
 """
 
 INSERT_NEW_TICKETS = """
-    INSERT INTO ticket (event_id, code, ticket_type_id, holder_name, status)
-    SELECT %s, code, ticket_type_id, holder_name, status FROM ticket_difference WHERE id IS NULL
+    INSERT INTO ticket (event_id, code, ticket_type_id, holder_name, status, is_voided_by_import)
+    SELECT %s, code, ticket_type_id, holder_name, status, is_voided_by_import
+    FROM ticket_difference WHERE id IS NULL
 """
 
 COUNT_DIFFERENCE = """
@@ -75,12 +82,17 @@ COUNT_DIFFERENCE = """
 
 
 def upsert_tickets(
-    session: Session, event: Event, rows: Iterable[TicketRow], void_missing: bool = False
+    session: Session,
+    event: Event,
+    rows: Iterable[TicketRow],
+    void_missing: bool = False,
+    is_import: bool = False,
 ) -> UpsertCounts:
     """Insert or update tickets by code. Unchanged tickets and admissions are not touched.
 
     `rows` is streamed to the database, so iterating it must not use `session`.
     With `void_missing`, the event's tickets that are not in `rows` are voided.
+    With `is_import`, a void ticket becomes valid only if an import voided it.
     """
     cursor = open_cursor(session)
     cursor.execute(CREATE_TEMPORARY_TABLES)
@@ -91,7 +103,10 @@ def upsert_tickets(
         raise InvalidInputError("duplicate_ticket_code", message)
 
     cursor.execute(LOCK_EVENT_UPSERTS, [event.id])
-    cursor.execute(COMPUTE_DIFFERENCE, {"event_id": event.id, "void_missing": void_missing})
+    cursor.execute(
+        COMPUTE_DIFFERENCE,
+        {"event_id": event.id, "void_missing": void_missing, "is_import": is_import},
+    )
     cursor.execute("ANALYZE ticket_difference (id)")
     # Inserting first keeps existing tickets locked for the shortest time.
     cursor.execute(INSERT_NEW_TICKETS, [event.id])

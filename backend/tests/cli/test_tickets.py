@@ -84,6 +84,14 @@ def test_void_changes_ticket_status(run_command, event, ticket):
     assert ticket.status == "void"
 
 
+def test_restore_makes_void_ticket_valid(run_command, event, ticket):
+    run_command("tickets", "void", event.id, ticket.code)
+
+    run_command("tickets", "restore", event.id, ticket.code)
+
+    assert ticket.status == "valid"
+
+
 def test_void_with_unknown_code_changes_nothing(run_command, event, ticket):
     result = run_command("tickets", "void", event.id, ticket.code, "MISTYPED", exit_code=1)
 

@@ -3,6 +3,7 @@ import pytest
 from gateline.imports.parsing.ticket_list import read_ticket_list
 from gateline.imports.schemas import ImportOptions
 from gateline.imports.service import import_ticket_list
+from gateline.tickets.service import void_tickets
 from tests.imports.ticket_files import write_text_file, write_workbook
 
 
@@ -45,6 +46,28 @@ def test_import_warns_of_void_ticket_that_becomes_valid(import_text, gate):
     assert result.warnings == [
         "Void tickets that the file makes valid again: 1. The first is in row 2."
     ]
+
+
+def test_import_warns_of_ticket_that_stays_void(import_text, session, event, gate):
+    import_text("code,status\nA,valid\n")
+    void_tickets(session, event, ["A"])
+
+    result = import_text("code,status\nA,valid\n")
+
+    assert result.unchanged == 1
+    assert result.warnings == [
+        "Tickets that are valid in the file, but were voided here and stay void: 1. "
+        "The first is in row 2."
+    ]
+
+
+def test_import_restores_ticket_that_was_voided_as_missing(import_text, gate):
+    import_text("code,status\nA,valid\nB,valid\n")
+    import_text("code,status\nB,valid\n", void_missing=True)
+
+    result = import_text("code,status\nA,valid\nB,valid\n")
+
+    assert result.changed == 1
 
 
 def test_import_warns_of_skipped_sheet_with_content(get_warnings, workbook_path):

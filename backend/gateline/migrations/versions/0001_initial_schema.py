@@ -134,6 +134,7 @@ def _create_ticket_table() -> None:
         sa.Column("ticket_type_id", sa.String(), nullable=False),
         sa.Column("holder_name", sa.String()),
         sa.Column("status", sa.String(32), server_default="valid", nullable=False),
+        sa.Column("is_voided_by_import", sa.Boolean(), server_default=sa.false(), nullable=False),
         sa.Column("first_scan_at", TIMESTAMP),
         sa.Column("first_scan_device_id", sa.String()),
         sa.Column("updated_at", TIMESTAMP, server_default=CURRENT_TIME, nullable=False),
