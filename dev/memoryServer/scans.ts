@@ -22,10 +22,11 @@ function createAcknowledgement({ id, result, conflict }: ScanRecord): ScanAcknow
   };
 }
 
-/** A bypass of a code that was unknown to the phone counts for the ticket with that code. */
-function findTicketId(state: EventState, scan: ScanUpload): string | null {
-  if (scan.ticketId !== null || scan.result !== 'BYPASS_ADMITTED') return scan.ticketId;
-  return state.tickets.get(scan.rawCode)?.id ?? null;
+/** A bypass without a ticketId, or a scan with an unknown one, is matched by its code. */
+function findTicket(state: EventState, scan: ScanUpload) {
+  if (scan.ticketId === null && scan.result !== 'BYPASS_ADMITTED') return undefined;
+  const ticket = [...state.tickets.values()].find(({ id }) => id === scan.ticketId);
+  return ticket ?? state.tickets.get(scan.rawCode);
 }
 
 function storeScan(
@@ -39,13 +40,12 @@ function storeScan(
   const storedScan = state.scans.get(scan.id);
   if (storedScan) return storedScan;
 
-  const ticketId = findTicketId(state, scan);
-  const ticket = [...state.tickets.values()].find(({ id }) => id === ticketId);
-  if (ticketId !== null && !ticket) {
-    return createRejection(scan.id, 'ticketId is not a ticket of this event');
+  const ticket = findTicket(state, scan);
+  if (scan.ticketId !== null && !ticket) {
+    return createRejection(scan.id, 'The event has no such ticketId or rawCode');
   }
 
-  const record: ScanRecord = { ...scan, ticketId, device, conflict: false };
+  const record: ScanRecord = { ...scan, ticketId: ticket?.id ?? null, device, conflict: false };
   state.scans.set(scan.id, record);
   if (ticket) resolveAdmissions(state, ticket);
   return record;

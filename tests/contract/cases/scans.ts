@@ -11,7 +11,7 @@ const MALFORMED_FIELDS: [name: string, fields: Partial<ScanUpload>][] = [
   ['a malformed id', { id: 'not-a-uuid' }],
   ['a code over 256 characters', { rawCode: 'x'.repeat(257) }],
   ['VALID but no ticket', { ticketId: null }],
-  ['an unknown ticket', { ticketId: 'tkt_unknown' }],
+  ['an unknown ticket', { ticketId: 'tkt_unknown', rawCode: 'UNKNOWN' }],
   ['a bypass but no reason', { result: 'BYPASS_ADMITTED' }],
   ['the reason "other" but no note', { ...BYPASS, bypassReason: 'other', bypassNote: ' ' }],
 ];
@@ -55,6 +55,14 @@ export function describeScans({ arrangePairedDevice, pairNewDevice }: Arrangemen
 
       expect(results).toMatchObject([STORED_VALID]);
       expect(tickets).toMatchObject([{ status: 'void', firstScanAt: LATER }]);
+    });
+
+    it('matches a scan with an unknown ticketId by its code', async () => {
+      const { api, device, ticket } = await arrangePairedDevice();
+
+      const { tickets } = await api.uploadScans([buildScan(ticket, { ticketId: 'tkt_unknown' })]);
+
+      expect(tickets).toMatchObject([{ id: ticket.id, firstScanDeviceId: device.id }]);
     });
 
     it.each(MALFORMED_FIELDS)('rejects only the scan with %s', async (_name, fields) => {
