@@ -13,11 +13,14 @@ from gateline.imports import jobs
 from gateline.imports.schemas import ImportJobResponse, ImportUpload
 from gateline.imports.storage import CHUNK_SIZE_BYTES, TEMPORARY_DIRECTORY_PREFIX
 from gateline.imports.tasks import run_import
+from gateline.tickets.dependencies import UpsertLimit
 
 router = APIRouter(prefix="/organizer", tags=["organizer"], dependencies=[OrganizerAuth])
 
 
-@router.post("/events/{event_id}/imports", status_code=HTTPStatus.ACCEPTED)
+@router.post(
+    "/events/{event_id}/imports", status_code=HTTPStatus.ACCEPTED, dependencies=[UpsertLimit]
+)
 async def create_import(
     event_id: str, upload: Annotated[ImportUpload, File()]
 ) -> ImportJobResponse:
