@@ -44,6 +44,7 @@ export function createScannerStore(
     const dismissTimer = createTimer(clock, dismissOverlay);
     // Incremented before the first await, because the camera calls back for every frame.
     let inFlightCount = 0;
+    let latestReadCode: string | null = null;
 
     function dismissOverlay(): void {
       dismissTimer.cancel();
@@ -63,16 +64,17 @@ export function createScannerStore(
       dismissOverlay();
       if (error instanceof StorageFullError) return set({ failure: 'storage_full' });
       // The screens name the cause from the pairing store, which may not have seen the time yet.
-      if (error instanceof ScanningUnavailableError)
+      if (error instanceof ScanningUnavailableError) {
         return stores.pairing.getState().checkCloseTime();
+      }
       errorReporter.reportError(error);
       set({ failure: 'save_failed' });
     }
 
-    async function submitScan(record: () => Promise<ScanOutcome>): Promise<boolean> {
+    async function submitScan(recordScan: () => Promise<ScanOutcome>): Promise<boolean> {
       inFlightCount += 1;
       try {
-        showOutcome(await record());
+        showOutcome(await recordScan());
         return true;
       } catch (error) {
         showFailure(error);
@@ -91,9 +93,17 @@ export function createScannerStore(
       if (code === '' || debouncer.suppressRead(code)) return;
       if (!acceptsNewCode || get().failure) return;
 
+      latestReadCode = code;
       debouncer.startWindow(code);
       const isRecorded = await submitScan(() => services.scans.scanCode(rawCode));
       if (!isRecorded) debouncer.endWindow(code);
+    }
+
+    function handleKeyboardRead(rawCode: string): Promise<void> {
+      const code = normalizeCode(rawCode);
+      // Ignoring this read would leave another ticket's result on screen as its answer.
+      if (code !== latestReadCode) debouncer.endWindow(code);
+      return handleRead(rawCode, true);
     }
 
     return {
@@ -101,7 +111,7 @@ export function createScannerStore(
       overlay: null,
       failure: null,
       handleCameraRead: (rawCode) => handleRead(rawCode, !isBusy()),
-      handleKeyboardRead: (rawCode) => handleRead(rawCode, true),
+      handleKeyboardRead,
       admitTicket: async (code) => !isBusy() && submitScan(() => services.scans.scanCode(code)),
       bypassTicket: async (input) =>
         !isBusy() && submitScan(() => services.scans.bypassTicket(input)),
