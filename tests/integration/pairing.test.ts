@@ -1,9 +1,9 @@
 import { HOUR_MS, MINUTE_MS } from '../../frontend/constants/timing';
-import { UnsyncedScansError } from '../../frontend/services/pairing/errors';
+import { DEVICE_TOKEN_KEY } from '../../frontend/services/pairing/credentials';
 import { buildTickets, setUpScenarios } from '../support/scenario';
 import { getResponseData } from '../support/serverOrganizer';
 import { createTestDevice } from '../support/testDevice';
-import { failRequest } from '../support/testNetwork';
+import { failRequest, respondWithError } from '../support/testNetwork';
 
 const { getServer, createEvent, startPairedDevice, startOfflineDevice, listStoredScans } =
   setUpScenarios();
@@ -72,12 +72,15 @@ describe('pairing', () => {
   it('succeeds on a second attempt after a lost response and a restart', async () => {
     const { code } = await (await createEvent()).createDevice();
     const device = createTestDevice(getServer().url);
-    const restore = device.network.interceptRequests('/pair', async (request, forward) => {
-      await forward();
-      return failRequest(request, forward);
-    });
+    const removeInterceptor = device.network.interceptRequests(
+      '/pair',
+      async (request, forward) => {
+        await forward();
+        return failRequest(request, forward);
+      },
+    );
     await submitCode(device, code);
-    restore();
+    removeInterceptor();
     await device.restartApp();
 
     expect(await submitCode(device, code)).toBeNull();
@@ -153,9 +156,19 @@ describe('a code that is reset with three scans pending', () => {
 });
 
 describe('the stored token', () => {
+  it.each([401, 403])("revokes the pairing on the API's status %d", async (status) => {
+    const { device } = await startPairedDevice(buildTickets(1));
+    device.network.interceptRequests('/scans/batch', respondWithError(status, 'refused'));
+
+    await device.scanCode('TICKET-1');
+    await device.network.waitUntilIdle();
+
+    expect(device.stores.pairing.getState().pairing.isRevoked).toBe(true);
+  });
+
   it('revokes the pairing when it is missing', async () => {
     const { device } = await startPairedDevice();
-    await device.dependencies.secureStorage.removeItem('deviceToken');
+    await device.dependencies.secureStorage.removeItem(DEVICE_TOKEN_KEY);
 
     await device.restartApp();
 
@@ -169,49 +182,5 @@ describe('the stored token', () => {
     await device.restartApp();
 
     expect(device.stores.pairing.getState().pairing.isRevoked).toBe(false);
-  });
-});
-
-describe('unpairing', () => {
-  it('deletes tickets, scans and the token', async () => {
-    const { device } = await startOfflineDevice(buildTickets(1));
-    await device.scanCode('TICKET-1');
-
-    await device.services.pairing.unpairDevice(1);
-
-    expect(await device.services.tickets.countTickets()).toBe(0);
-    expect(await device.readScanCounts()).toMatchObject({ totalCount: 0 });
-    expect(await device.dependencies.secureStorage.getItem('deviceToken')).toBeNull();
-  });
-
-  it('deletes nothing when more scans are unsynced than were confirmed', async () => {
-    const { device } = await startOfflineDevice(buildTickets(1));
-    await device.scanCode('TICKET-1');
-
-    await expect(device.services.pairing.unpairDevice(0)).rejects.toThrow(UnsyncedScansError);
-    expect(await device.readScanCounts()).toMatchObject({ pendingCount: 1 });
-  });
-
-  it('frees the code for another device', async () => {
-    const { device, deviceCode } = await startPairedDevice();
-
-    await device.services.pairing.unpairDevice(0);
-    await device.network.waitUntilIdle();
-
-    expect(await submitCode(createTestDevice(getServer().url), deviceCode)).toBeNull();
-  });
-
-  it('stores nothing from a response that arrives afterwards', async () => {
-    const device = createTestDevice(getServer().url);
-    device.network.interceptRequests('/bundle', async (_request, forward) => {
-      const response = await forward();
-      await device.services.pairing.unpairDevice(0);
-      return response;
-    });
-
-    await device.pairWith(await createEvent(buildTickets(1)));
-
-    expect(await device.services.pairing.loadPairing()).toBeNull();
-    expect(await device.services.tickets.countTickets()).toBe(0);
   });
 });

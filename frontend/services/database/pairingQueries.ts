@@ -18,3 +18,8 @@ export function deleteEventData(connection: SqlConnection): Promise<void> {
     DELETE FROM scan_counts;
   `);
 }
+
+/** Until this runs, deleted rows stay readable in the database file and its write-ahead log. */
+export function truncateWriteAheadLog(connection: SqlConnection): Promise<void> {
+  return connection.execute('PRAGMA wal_checkpoint(TRUNCATE)');
+}

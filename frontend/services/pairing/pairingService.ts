@@ -28,12 +28,20 @@ export function createPairingService(
     if (pairing) await setPairingFields(context, pairing.id, fields);
   }
 
+  async function unpairAndNotifyServer(confirmedLossCount: number): Promise<void> {
+    const api = await mutex.runExclusive(() =>
+      unpairDevice(context, transport, confirmedLossCount),
+    );
+    // Not awaited, so unpairing works offline; after a failure the organizer resets the code.
+    // It holds the mutex because it would revoke a new pairing of the same code that overtook it.
+    mutex.runExclusive(() => api?.unpair()).catch(() => undefined);
+  }
+
   return {
     loadPairing: () => loadPairing(context),
     pairDevice: (input) => mutex.runExclusive(() => pairDevice(context, transport, input)),
     renewPairing: (input) => mutex.runExclusive(() => renewPairing(context, transport, input)),
-    unpairDevice: (confirmedLossCount) =>
-      mutex.runExclusive(() => unpairDevice(context, transport, confirmedLossCount)),
+    unpairDevice: unpairAndNotifyServer,
     selectGate: (gateId) => setFields({ gateId }),
     acknowledgeClockWarning: () => setFields({ isClockWarningPending: false }),
   };

@@ -1,7 +1,7 @@
-import { createDeviceApi } from '../api/deviceApi';
+import { createDeviceApi, type DeviceApi } from '../api/deviceApi';
 import type { TransportOptions } from '../api/transport';
 import type { ServiceContext } from '../context';
-import { deleteEventData, readPairing } from '../database/pairingQueries';
+import { deleteEventData, readPairing, truncateWriteAheadLog } from '../database/pairingQueries';
 import { readScanCounts } from '../database/scanQueries';
 import { DEVICE_TOKEN_KEY } from './credentials';
 import { UnsyncedScansError } from './errors';
@@ -9,12 +9,13 @@ import { UnsyncedScansError } from './errors';
 /**
  * Deletes the event, its tickets and its scans. `confirmedLossCount` is the number of unsynced
  * scans that the supervisor agreed to lose; with more than that, nothing is deleted.
+ * Returns the API of the ended pairing, with which the caller tells the server.
  */
 export async function unpairDevice(
   { database, events, secureStorage, errorReporter }: ServiceContext,
   transport: TransportOptions,
   confirmedLossCount: number,
-): Promise<void> {
+): Promise<DeviceApi | null> {
   const pairing = await database.write(async (connection) => {
     const { unsyncedCount } = await readScanCounts(connection);
     if (unsyncedCount > confirmedLossCount) {
@@ -28,16 +29,15 @@ export async function unpairDevice(
   });
   events.emit('pairingChanged', null);
 
+  // The device is unpaired by now, so the remaining steps report a failure instead of rejecting.
+  await database.read(truncateWriteAheadLog).catch(errorReporter.reportError);
   try {
     const token = await secureStorage.getItem(DEVICE_TOKEN_KEY);
     await secureStorage.removeItem(DEVICE_TOKEN_KEY);
-    if (!pairing || !token) return;
-    // Unpairing works offline. If this request fails, the organizer resets the code.
-    createDeviceApi(transport, pairing, token)
-      .unpair()
-      .catch(() => undefined);
+    return pairing && token ? createDeviceApi(transport, pairing, token) : null;
   } catch (error) {
-    // The device is unpaired by now, and the next pairing overwrites the token.
+    // The next pairing overwrites the token.
     errorReporter.reportError(error);
+    return null;
   }
 }
