@@ -7,6 +7,7 @@ import {
   TICKET_CODE_MAX_LENGTH,
   UPLOAD_BATCH_SIZE,
 } from '../../frontend/constants/limits';
+import { scanResultSchema } from '../../frontend/services/api/schemas';
 import type { HeartbeatRequest, PairRequest, ScanUpload } from '../../frontend/types/api';
 import { truncateText } from '../../frontend/utils/text';
 import { formatTimestamp, parseTimestamp } from '../../frontend/utils/timestamps';
@@ -51,15 +52,7 @@ export const scanSchema: z.ZodType<ScanUpload> = z
     gateId: z.string().min(1),
     ticketId: z.string().min(1).nullable(),
     rawCode: createTextSchema(TICKET_CODE_MAX_LENGTH),
-    result: z.enum([
-      'VALID',
-      'ALREADY_USED',
-      'WRONG_TYPE',
-      'NOT_FOUND',
-      'WRONG_EVENT',
-      'VOID',
-      'BYPASS_ADMITTED',
-    ]),
+    result: scanResultSchema,
     bypassReason: z
       .enum([
         'lost_or_damaged_code',

@@ -1,7 +1,7 @@
 import { buildTickets, setUpScenarios } from '../support/scenario';
 import { getResponseData } from '../support/serverOrganizer';
 import { createTestDevice } from '../support/testDevice';
-import { respondWithStream } from '../support/testNetwork';
+import { failRequest, respondWithStream } from '../support/testNetwork';
 import { waitUntil } from '../support/waitUntil';
 
 const { getServer, startPairedDevice, startOfflineDevice } = setUpScenarios();
@@ -98,13 +98,15 @@ describe('the real stream', () => {
   });
 
   it('is closed in the background', async () => {
-    const { device } = await startPairedDevice();
-    expect(device.services.sync.getStatus().isStreamConnected).toBe(true);
+    const { device } = await startOfflineDevice();
+    const interceptStream = jest.fn((_request, forward) => forward());
+    device.network.interceptRequests('/changes', interceptStream);
+    await device.setNetwork(true);
 
     device.appLifecycle.setValue(false);
-    await device.network.waitUntilIdle();
+    await device.clock.advanceTime(20_000);
 
-    expect(device.services.sync.getStatus().isStreamConnected).toBe(false);
+    expect(interceptStream.mock.calls.map(([request]) => request.signal.aborted)).toEqual([true]);
   });
 });
 
@@ -129,6 +131,20 @@ describe('a faulty stream', () => {
     await device.clock.advanceTime(10_000);
 
     expect(device.network.countRequests('/changes')).toBe(connectionCount + 1);
+  });
+
+  it('ends the retry delay of uploads when it is connected again', async () => {
+    const { device } = await startOfflineDevice(buildTickets(1));
+    const stream = await connectScriptedStream(device);
+    const removeInterceptor = device.network.interceptRequests('/scans/batch', failRequest);
+    await device.scanCode('TICKET-1');
+    await device.clock.advanceTime(5000);
+    removeInterceptor();
+
+    stream.close();
+    await device.clock.advanceTime(10_000);
+
+    expect(await device.readScanCounts()).toMatchObject({ syncedCount: 1 });
   });
 
   it('delivers an event that is split inside a character', async () => {

@@ -32,6 +32,16 @@ it('uploads 120 pending scans in three batches on reconnect', async () => {
   expect(device.stores.sync.getState().scanCounts).toMatchObject({ unsyncedCount: 0 });
 });
 
+it('uploads within 30 seconds a scan that started no upload', async () => {
+  const { device, event } = await startDeviceWithoutStream(buildTickets(1));
+  device.services.events.removeAllListeners('scanRecorded');
+  await device.scanCode('TICKET-1');
+
+  await device.clock.advanceTime(30_000);
+
+  expect(await listStoredScans(event.id)).toHaveLength(1);
+});
+
 it('uploads from the background without starting the app', async () => {
   const { device, event } = await startOfflineDevice(buildTickets(1));
   await device.scanCode('TICKET-1');

@@ -1,5 +1,5 @@
-import { createServer } from 'node:http';
 import { once } from 'node:events';
+import { createServer } from 'node:http';
 
 import { HOUR_MS, MINUTE_MS } from '../../frontend/constants/timing';
 import { buildTickets, setUpScenarios } from '../support/scenario';
@@ -11,10 +11,10 @@ const UPLOAD_PATH = '/scans/batch';
 
 async function scanWithUploadFault(interceptor) {
   const { device, event } = await startDeviceWithoutStream(buildTickets(2));
-  const restore = device.network.interceptRequests(UPLOAD_PATH, interceptor);
+  const removeInterceptor = device.network.interceptRequests(UPLOAD_PATH, interceptor);
   await device.scanCode('TICKET-1');
   await device.network.waitUntilIdle();
-  return { device, event, restore };
+  return { device, event, removeInterceptor };
 }
 
 describe('a server that answers uploads with status 500', () => {
@@ -45,8 +45,8 @@ describe('a server that answers uploads with status 500', () => {
   });
 
   it('is tried again at once on a network change', async () => {
-    const { device, restore } = await scanWithUploadFault(respondWith500);
-    restore();
+    const { device, removeInterceptor } = await scanWithUploadFault(respondWith500);
+    removeInterceptor();
 
     await device.setNetwork(true);
 
@@ -63,9 +63,9 @@ describe('a server that answers uploads with status 500', () => {
   });
 
   it('receives a failed scan through Sync now once it works again', async () => {
-    const { device, restore } = await scanWithUploadFault(respondWith500);
+    const { device, removeInterceptor } = await scanWithUploadFault(respondWith500);
     await device.clock.advanceTime(HOUR_MS);
-    restore();
+    removeInterceptor();
 
     const outcome = await device.services.sync.syncNow();
 
@@ -100,8 +100,8 @@ describe('an upload that hangs', () => {
   });
 
   it('is repeated without a delay when the network changed meanwhile', async () => {
-    const { device, restore } = await scanWithUploadFault(hangRequest);
-    restore();
+    const { device, removeInterceptor } = await scanWithUploadFault(hangRequest);
+    removeInterceptor();
     await device.setNetwork(true);
 
     await device.clock.advanceTime(15_000);
@@ -115,16 +115,33 @@ it.each([
   ['is truncated', async (response) => new Response((await response.text()).slice(0, -5))],
   ['omits the scan', async () => Response.json({ results: [], tickets: [] })],
 ])('stores a scan once when its acknowledgement %s', async (_description, damageResponse) => {
-  const { device, event, restore } = await scanWithUploadFault(async (_request, forward) =>
-    damageResponse(await forward()),
+  const { device, event, removeInterceptor } = await scanWithUploadFault(
+    async (_request, forward) => damageResponse(await forward()),
   );
   expect(await device.readScanCounts()).toMatchObject({ pendingCount: 1 });
-  restore();
+  removeInterceptor();
 
   await device.clock.advanceTime(5000);
 
   expect(await device.readScanCounts()).toMatchObject({ syncedCount: 1 });
   expect(await listStoredScans(event.id)).toMatchObject([{ result: 'VALID', conflict: false }]);
+});
+
+it('stores a scan once when the disk is too full for its acknowledgement', async () => {
+  const { device, event } = await startDeviceWithoutStream(buildTickets(1));
+  await device.connection.execute(`
+    CREATE TRIGGER refuse_update BEFORE UPDATE ON scans BEGIN
+      SELECT RAISE(ROLLBACK, 'database or disk is full');
+    END`);
+  await device.scanCode('TICKET-1');
+  await device.network.waitUntilIdle();
+  expect(await device.readScanCounts()).toMatchObject({ pendingCount: 1 });
+  await device.connection.execute('DROP TRIGGER refuse_update');
+
+  await device.clock.advanceTime(5000);
+
+  expect(await device.readScanCounts()).toMatchObject({ syncedCount: 1 });
+  expect(await listStoredScans(event.id)).toHaveLength(1);
 });
 
 describe.each([200, 302, 403])('a captive portal that answers %d with HTML', (status) => {
@@ -161,14 +178,14 @@ describe('Wi-Fi without a route', () => {
 
   it('fails no scan in eight hours, and all upload within 30 s of the route returning', async () => {
     const { device, event } = await startPairedDevice(buildTickets(80));
-    const restore = device.network.interceptRequests('', failRequest);
+    const removeInterceptor = device.network.interceptRequests('', failRequest);
     for (const { code } of buildTickets(80)) {
       await device.scanCode(code);
       await device.clock.advanceTime(6 * MINUTE_MS);
     }
     expect(await device.readScanCounts()).toMatchObject({ pendingCount: 80, failedCount: 0 });
 
-    restore();
+    removeInterceptor();
     await device.clock.advanceTime(30_000);
 
     expect(await listStoredScans(event.id)).toHaveLength(80);

@@ -1,16 +1,14 @@
 import './mocks/installNativeMocks';
 
-import { waitFor } from '@testing-library/react-native';
 import { getItemAsync } from 'expo-secure-store';
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import { createServices } from '../../frontend/services/createServices';
 import { createServiceDependencies } from '../../frontend/services/platform/dependencies';
 import { startTestServer } from '../support/server';
+import { waitUntil } from '../support/waitUntil';
 import { storedItems } from './mocks/expoSecureStore';
 import { connectPhone, createPairedServices } from './phone';
-
-const WAIT_OPTIONS = { timeout: 10_000 };
 
 let server;
 let event;
@@ -60,21 +58,17 @@ describe('services on the native adapters', () => {
 
   it('receives a new ticket on the change stream through expo/fetch', async () => {
     const stopSync = await services.sync.startSync();
-    await waitFor(
-      () => expect(services.sync.getStatus().isStreamConnected).toBe(true),
-      WAIT_OPTIONS,
-    );
+    await waitUntil(() => expect(services.sync.getStatus().isStreamConnected).toBe(true));
     // The download that follows a connect must end first, so that only the stream can deliver.
     await services.sync.downloadTickets();
-    const ticketsReceived = new Promise((resolve) =>
-      services.events.once('ticketsReceived', resolve),
-    );
 
     await event.putTickets([{ code: 'TICKET-2', holderName: '山田 花子' }]);
-    await ticketsReceived;
-    stopSync();
 
-    const { ticket } = await services.scans.scanCode('TICKET-2');
-    expect(ticket.holderName).toBe('山田 花子');
+    await waitUntil(async () =>
+      expect(await services.tickets.findTicketByCode('TICKET-2')).toMatchObject({
+        holderName: '山田 花子',
+      }),
+    );
+    stopSync();
   });
 });

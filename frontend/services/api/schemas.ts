@@ -5,6 +5,7 @@ import type {
   HeartbeatResponse,
   PairResponse,
   ScanBatchResponse,
+  ScanResult,
   ServerTicket,
   TicketChanges,
   TicketPage,
@@ -73,22 +74,22 @@ export const ticketChangesSchema: z.ZodType<TicketChanges> = z.object({
   tickets: z.array(ticketSchema),
 });
 
+export const scanResultSchema: z.ZodType<ScanResult> = z.enum([
+  'VALID',
+  'ALREADY_USED',
+  'WRONG_TYPE',
+  'NOT_FOUND',
+  'WRONG_EVENT',
+  'VOID',
+  'BYPASS_ADMITTED',
+]);
+
 export const scanBatchResponseSchema: z.ZodType<ScanBatchResponse> = z.object({
   results: z.array(
     z.object({
       id: z.string(),
       status: z.enum(['stored', 'rejected']),
-      result: z
-        .enum([
-          'VALID',
-          'ALREADY_USED',
-          'WRONG_TYPE',
-          'NOT_FOUND',
-          'WRONG_EVENT',
-          'VOID',
-          'BYPASS_ADMITTED',
-        ])
-        .nullable(),
+      result: scanResultSchema.nullable(),
       conflict: z.boolean(),
       error: z.string().nullable(),
     }),

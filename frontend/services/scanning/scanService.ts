@@ -54,7 +54,7 @@ export function createScanService({ database, events, clock }: ServiceContext): 
    */
   async function recordScan(
     code: string,
-    decide: (ticket: Ticket | null, gate: Gate) => Decision,
+    decideResult: (ticket: Ticket | null, gate: Gate) => Decision,
   ): Promise<ScanOutcome> {
     const outcome = await database.write(async (connection) => {
       const nowMs = clock.now();
@@ -68,7 +68,7 @@ export function createScanService({ database, events, clock }: ServiceContext): 
 
       const ticket = await findTicket(connection, code);
       const scan: Scan = {
-        ...decide(ticket, gate),
+        ...decideResult(ticket, gate),
         id: generateUuid(),
         gateId: gate.id,
         ticketId: ticket?.id ?? null,

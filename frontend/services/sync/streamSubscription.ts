@@ -17,7 +17,7 @@ export interface StreamListener {
 }
 
 /** Doubles up to the maximum. Jitter keeps a venue's phones from reconnecting all at once. */
-export function getReconnectDelayMs(failureCount: number): number {
+function getReconnectDelayMs(failureCount: number): number {
   const delayMs = STREAM_MIN_RECONNECT_DELAY_MS * 2 ** failureCount;
   return Math.min(delayMs, STREAM_MAX_RECONNECT_DELAY_MS) * (0.5 + Math.random() / 2);
 }

@@ -36,33 +36,36 @@ export function createSyncService(context: SyncContext): SyncService {
     return failure;
   }
 
-  function getFailure(work: Promise<void>): Promise<SyncFailure | null> {
-    return work.then(() => null, handleError);
+  function captureFailure(operation: Promise<void>): Promise<SyncFailure | null> {
+    return operation.then(() => null, handleError);
   }
 
-  const download = coalesceCalls(() => getFailure(downloadTickets(context)));
+  const requestDownload = coalesceCalls(() => captureFailure(downloadTickets(context)));
   const heartbeatSender = createHeartbeatSender(context);
-  const heartbeat = coalesceCalls(() => getFailure(heartbeatSender.sendHeartbeat()));
+  const requestHeartbeat = coalesceCalls(() => captureFailure(heartbeatSender.sendHeartbeat()));
   const uploadScheduler = createUploadScheduler({
     clock,
-    async upload() {
-      await uploadScans(context);
-      // The organizer's totals stay provisional until a reported backlog is withdrawn.
-      if (heartbeatSender.hasReportedBacklog()) void heartbeat();
-    },
+    uploadScans: uploadBacklog,
     onRetryDue: requestUpload,
   });
-  const forceUpload = (): Promise<SyncFailure | null> => getFailure(uploadScheduler.forceUpload());
+  const forceUpload = (): Promise<SyncFailure | null> =>
+    captureFailure(uploadScheduler.forceUpload());
+
+  async function uploadBacklog(): Promise<void> {
+    await uploadScans(context);
+    // The organizer's totals stay provisional until a reported backlog is withdrawn.
+    if (heartbeatSender.hasReportedBacklog()) void requestHeartbeat();
+  }
 
   function requestUpload(): void {
-    if (canUpload) void getFailure(uploadScheduler.requestUpload());
+    if (canUpload) void captureFailure(uploadScheduler.requestUpload());
   }
 
   const actions: SyncActions = {
     requestUpload,
     forceUpload,
-    requestDownload: download,
-    requestHeartbeat: heartbeat,
+    requestDownload,
+    requestHeartbeat,
     handleError,
   };
 
@@ -89,10 +92,10 @@ export function createSyncService(context: SyncContext): SyncService {
 
   async function syncNow(): Promise<SyncOutcome> {
     const countsBefore = await database.read(readScanCounts);
-    const requeueFailure = await getFailure(database.write(requeueFailedScans));
+    const requeueFailure = await captureFailure(database.write(requeueFailedScans));
     events.emit('scansUpdated');
-    const [uploadFailure, downloadFailure] = await Promise.all([forceUpload(), download()]);
-    void heartbeat();
+    const [uploadFailure, downloadFailure] = await Promise.all([forceUpload(), requestDownload()]);
+    void requestHeartbeat();
 
     const { syncedCount, unsyncedCount } = await database.read(readScanCounts);
     return {
@@ -110,7 +113,7 @@ export function createSyncService(context: SyncContext): SyncService {
   return {
     startSync,
     getStatus: statusTracker.getStatus,
-    downloadTickets: download,
+    downloadTickets: requestDownload,
     syncNow,
     uploadInBackground,
   };

@@ -14,14 +14,14 @@ export interface UploadScheduler {
 
 interface UploadSchedulerOptions {
   clock: Clock;
-  upload(): Promise<void>;
+  uploadScans(): Promise<void>;
   onRetryDue(): void;
 }
 
 /** Keeps one upload in flight at most, and spaces attempts after a failure. */
 export function createUploadScheduler({
   clock,
-  upload,
+  uploadScans,
   onRetryDue,
 }: UploadSchedulerOptions): UploadScheduler {
   const retryTimer = createTimer(clock, onRetryDue);
@@ -34,7 +34,7 @@ export function createUploadScheduler({
     isForced = false;
     retryTimer.cancel();
     try {
-      await upload();
+      await uploadScans();
       failureCount = 0;
     } catch (error) {
       retryTimer.start(UPLOAD_RETRY_DELAYS_MS[failureCount] ?? UPLOAD_MAX_RETRY_DELAY_MS);
