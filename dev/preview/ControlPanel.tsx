@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { HOUR_MS, MINUTE_MS } from '../../frontend/constants/timing';
 import type { CameraPermission } from '../../frontend/types/dependencies';
-import type { ControlStore, PreviewControls } from './controls';
+import type { ControlStore, DatabaseState, PreviewControls } from './controls';
 import { PanelSection, SelectField, SwitchField } from './fields';
 import { MemoryServerSection } from './MemoryServerSection';
 import { PairingSection } from './PairingSection';
@@ -16,6 +16,12 @@ const PERMISSION_OPTIONS: { label: string; value: CameraPermission }[] = [
   { label: 'Granted', value: 'granted' },
   { label: 'Not asked yet', value: 'undetermined' },
   { label: 'Denied', value: 'denied' },
+];
+
+const DATABASE_OPTIONS: { label: string; value: DatabaseState }[] = [
+  { label: 'Working', value: 'working' },
+  { label: 'Failing', value: 'failing' },
+  { label: 'Blocked', value: 'blocked' },
 ];
 
 const CLOCK_OPTIONS = [
@@ -67,12 +73,18 @@ export function ControlPanel({ store, onRestart }: ControlPanelProps): ReactElem
         <SwitchField label="Network" {...bindControl('hasNetwork')} />
         <SwitchField label="App in foreground" {...bindControl('isForeground')} />
         <SwitchField label="Storage full" {...bindControl('isStorageFull')} />
+        <SelectField
+          label="Database"
+          options={DATABASE_OPTIONS}
+          {...bindControl('databaseState')}
+        />
         <SelectField label="Clock" options={CLOCK_OPTIONS} {...bindControl('clockOffsetMs')} />
         <button onClick={onRestart}>Restart app</button>
       </PanelSection>
       <PanelSection title="Camera">
         <SwitchField label="Use webcam" {...bindControl('usesWebcam')} />
         <SwitchField label="Fails to start" {...bindControl('isCameraBroken')} />
+        <SwitchField label="Crashes the screen" {...bindControl('hasRenderError')} />
         <SelectField
           label="Permission"
           options={PERMISSION_OPTIONS}

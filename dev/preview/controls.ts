@@ -3,17 +3,23 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { CameraPermission } from '../../frontend/types/dependencies';
 
+export type DatabaseState = 'working' | 'failing' | 'blocked';
+
 /** The simulated phone's surroundings. The dev panel and Playwright change them. */
 export interface PreviewControls {
   serverUrl: string | null;
   hasNetwork: boolean;
   isForeground: boolean;
   isStorageFull: boolean;
+  /** While it is `blocked`, statements wait for another state. */
+  databaseState: DatabaseState;
   clockOffsetMs: number;
   /** Uses the phone's own camera adapter on the webcam instead of the simulated camera. */
   usesWebcam: boolean;
   cameraPermission: CameraPermission;
   isCameraBroken: boolean;
+  /** The camera preview throws while it renders, which the app's error boundary catches. */
+  hasRenderError: boolean;
   /** The code in view of the simulated camera, which reads it in every frame. */
   presentedCode: string | null;
 }
@@ -35,10 +41,12 @@ export function createControlStore(overrides: Partial<PreviewControls> = {}): Co
     hasNetwork: true,
     isForeground: true,
     isStorageFull: false,
+    databaseState: 'working',
     clockOffsetMs: 0,
     usesWebcam: false,
     cameraPermission: 'granted',
     isCameraBroken: false,
+    hasRenderError: false,
     presentedCode: null,
     ...overrides,
   };

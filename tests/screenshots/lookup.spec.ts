@@ -74,6 +74,9 @@ test('long and non-Latin names', async ({ phone, server }) => {
 
   await openAdminMenu(page, event.pin);
   await pressButton(page, 'Manual lookup');
+  await pressButton(page, 'Not in the list?');
+  await captureScreen(page, 'bypass-no-gate');
+  await pressButton(page, 'Back');
   await searchTickets(page, 'long');
   await captureScreen(page, 'lookup-long-names');
   await pressButton(page, /^María/);

@@ -30,6 +30,32 @@ test('Pairing', async ({ openPhone }) => {
   await captureScreen(page, 'pairing-scanned');
 });
 
+test('a refused code', async ({ event, openPhone, server }) => {
+  const { code } = await event.createDevice();
+  await (await openPhone()).pair(code);
+  const phone = await openPhone({ cameraPermission: 'denied' });
+  const { page } = phone;
+
+  await phone.submitPairingForm('7K2M9QX4');
+  await expect(page.getByText('Code not found')).toBeVisible();
+  await captureScreen(page, 'pairing-code-not-found');
+
+  await phone.submitPairingForm(code);
+  await expect(page.getByText('Code already paired')).toBeVisible();
+  await captureScreen(page, 'pairing-code-already-paired');
+
+  const endedEvent = await server.organizer.createEvent({ status: 'ended' });
+  await phone.submitPairingForm((await endedEvent.createDevice()).code);
+  await expect(page.getByText('Event has ended')).toBeVisible();
+  await captureScreen(page, 'pairing-event-ended');
+
+  await page.getByRole('textbox', { name: 'Device code' }).fill('7K0');
+  await captureScreen(page, 'pairing-excluded-digit');
+
+  await pressButton(page, 'Scan pairing code');
+  await captureScreen(page, 'pairing-camera-denied');
+});
+
 test('Download', async ({ festival, openPhone }) => {
   const phone = await openPhone({ clockOffsetMs: 12 * MINUTE_MS });
   const { page } = phone;

@@ -13,7 +13,8 @@ export function createBrowserCamera(store: ControlStore): Camera {
   prepareZXingModule({ overrides: { locateFile: () => decoderUrl } });
 
   function Preview(props: CameraPreviewProps): ReactElement {
-    const { usesWebcam, presentedCode, isCameraBroken } = useStore(store);
+    const { usesWebcam, presentedCode, isCameraBroken, hasRenderError } = useStore(store);
+    if (hasRenderError) throw new Error('The preview control hasRenderError is true');
     return usesWebcam ? (
       <phoneCamera.Preview {...props} />
     ) : (
