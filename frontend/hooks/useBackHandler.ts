@@ -1,16 +1,16 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While the component is mounted, Android's Back calls `onBack` and does not navigate. */
-export function useBackHandler(onBack: () => void): void {
+/** While mounted and `isEnabled`, Android's Back calls `onBack` and does not navigate. */
+export function useBackHandler(onBack: () => void, isEnabled = true): void {
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (Platform.OS !== 'android') return;
+    if (Platform.OS !== 'android' || !isEnabled) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 }

@@ -1,10 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { CAMERA_IDLE_TIMEOUT_MS } from '../../frontend/constants/timing';
 import { renderApp } from '../support/renderApp';
-import { setUpScreenScenarios } from '../support/screenScenario';
+import { setUpAdminScenarios, unmountAfterEach } from '../support/supervisor';
 
-const { createPairedDevice, renderOfflineScanner } = setUpScreenScenarios();
+const { createPairedDevice, renderAdminScreen, renderOfflineScanner } = setUpAdminScenarios();
 
 const INPUT_LABEL = 'Keyboard scanner input';
 const CODES = Array.from({ length: 12 }, (_, index) => `TICKET-${index}-`.padEnd(32, 'X'));
@@ -17,12 +18,17 @@ const OPTIONS = {
 
 const queryInput = () => screen.queryByLabelText(INPUT_LABEL, { includeHiddenElements: true });
 
+const listFocusableControls = () =>
+  screen.getAllByRole(/^(button|radio)$/).filter((control) => control.props.focusable);
+
 /** Sends Enter. `text` is all that the native input holds, earlier codes included. */
 function submitText(text) {
   fireEvent(queryInput(), 'submitEditing', { nativeEvent: { text } });
 }
 
 describe('a keyboard scanner', () => {
+  unmountAfterEach();
+
   it('is ignored until it is switched on', async () => {
     await renderOfflineScanner({ tickets: OPTIONS.tickets });
 
@@ -96,6 +102,16 @@ describe('a keyboard scanner', () => {
     expect(device.camera.state.previewProps).toMatchObject({ isTorchOn: true });
   });
 
+  it('keeps its focus through a tap on any scroll view', async () => {
+    await renderOfflineScanner(OPTIONS);
+
+    const tapModes = screen
+      .UNSAFE_getAllByType(ScrollView)
+      .map(({ props }) => props.keyboardShouldPersistTaps);
+
+    expect(new Set(tapModes)).toEqual(new Set(['always']));
+  });
+
   it('reads while the camera is paused, with the screen kept awake', async () => {
     const { app, device } = await renderOfflineScanner(OPTIONS);
     await app.advanceTime(CAMERA_IDLE_TIMEOUT_MS);
@@ -124,6 +140,14 @@ describe('a keyboard scanner', () => {
 
     expect(screen.getByText('Supervisor PIN')).toBeVisible();
     expect(queryInput()).toBeNull();
-    expect(screen.getAllByRole('button').filter((button) => button.props.focusable)).toEqual([]);
+    expect(listFocusableControls()).toEqual([]);
+  });
+
+  it('can reach no input and no control on the scan log', async () => {
+    await renderAdminScreen('Scan log', OPTIONS);
+
+    expect(screen.getByText('No scans yet')).toBeVisible();
+    expect(queryInput()).toBeNull();
+    expect(listFocusableControls()).toEqual([]);
   });
 });

@@ -15,6 +15,7 @@ export function QueryStatus({ query, subject }: QueryStatusProps) {
   if (!query.hasFailed) {
     return (
       <ActivityIndicator
+        accessible
         role="progressbar"
         aria-label={`Loading ${subject}`}
         color={colors.accent}

@@ -4,7 +4,13 @@ import type { Pairing } from '../../types/pairing';
 import type { ScanOutcome } from '../../types/scans';
 import type { Ticket } from '../../types/tickets';
 import { formatAge, formatCodeSuffix, formatNames, formatRecentTime } from '../../utils/formatting';
-import { findTicketType, listAdmittedTicketTypes } from '../../utils/pairingState';
+import { listAdmittedTicketTypes } from '../../utils/pairingState';
+import {
+  formatAdmittingGates,
+  getFirstScanDeviceName,
+  getTicketListUpdateTime,
+  getTicketTypeName,
+} from '../../utils/ticketDisplay';
 
 export interface TextSpan {
   text: string;
@@ -32,23 +38,17 @@ const INSTRUCTIONS: Record<ScanResult, string> = {
 
 function getInstruction({ scan, ticket }: ScanOutcome, pairing: Pairing): string {
   if (scan.result !== 'WRONG_TYPE' || !ticket) return INSTRUCTIONS[scan.result];
-  const gateNames = pairing.gates
-    .filter((gate) => gate.ticketTypeIds.includes(ticket.ticketTypeId))
-    .map((gate) => gate.name);
-  return gateNames.length > 0
-    ? `Send them to ${formatNames(gateNames, 'or')}`
-    : INSTRUCTIONS.WRONG_TYPE;
+  const gateNames = formatAdmittingGates(pairing, ticket);
+  return gateNames ? `Send them to ${gateNames}` : INSTRUCTIONS.WRONG_TYPE;
 }
 
 function explainFirstScan(ticket: Ticket | null, pairing: Pairing, nowMs: number): TextSpan[] {
   if (!ticket?.firstScanAt) return [];
-  const isThisDevice = ticket.firstScanDeviceId === pairing.deviceId;
-  const deviceName = isThisDevice ? 'this device' : ticket.firstScanDeviceLabel;
   return [
     { text: 'First scanned at ' },
     { text: formatRecentTime(ticket.firstScanAt, nowMs), isEmphasized: true },
     { text: `, ${formatAge(ticket.firstScanAt, nowMs)} on ` },
-    { text: deviceName ?? 'another device', isEmphasized: true },
+    { text: getFirstScanDeviceName(pairing, ticket), isEmphasized: true },
   ];
 }
 
@@ -63,7 +63,7 @@ function explainOutcome(
   pairing: Pairing,
   nowMs: number,
 ): TextSpan[] {
-  const updatedAt = pairing.lastDeltaSyncAt ?? pairing.lastFullSyncAt;
+  const updatedAt = getTicketListUpdateTime(pairing);
   if (scan.bypassReason) {
     return [
       { text: 'Reason: ' },
@@ -93,9 +93,7 @@ export function describeOutcome(
   return {
     instruction: getInstruction(outcome, pairing),
     holderName: showHolder ? ticket?.holderName || null : null,
-    ticketTypeName: ticket
-      ? (findTicketType(pairing, ticket.ticketTypeId)?.name ?? 'Unknown ticket type')
-      : 'Unknown ticket',
+    ticketTypeName: ticket ? getTicketTypeName(pairing, ticket.ticketTypeId) : 'Unknown ticket',
     codeSuffix: formatCodeSuffix(ticket?.code ?? scan.rawCode),
     explanation: explainOutcome(outcome, pairing, nowMs),
   };

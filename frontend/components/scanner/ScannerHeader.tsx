@@ -41,6 +41,7 @@ export function ScannerHeader({ eventName, gateName, ticketTypes }: ScannerHeade
       {ticketTypes && (
         <ScrollView
           horizontal
+          keyboardShouldPersistTaps="always"
           showsHorizontalScrollIndicator={false}
           alwaysBounceHorizontal={false}
           style={styles.scroller}

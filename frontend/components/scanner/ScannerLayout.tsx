@@ -23,6 +23,8 @@ export function ScannerLayout({ pairing, children, background, controls }: Scann
   return (
     <Screen
       background={background}
+      // iOS reports an open keyboard for the keyboard scanner's input, although it shows none.
+      keepsInputFocused
       header={
         <ScannerHeader
           eventName={pairing.event.name}

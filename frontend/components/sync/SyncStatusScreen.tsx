@@ -4,6 +4,7 @@ import { useNow } from '../../hooks/useNow';
 import { useSyncStore } from '../../hooks/useStores';
 import type { Pairing } from '../../types/pairing';
 import { formatAge, formatCount, formatRecentTime } from '../../utils/formatting';
+import { getTicketListUpdateTime } from '../../utils/ticketDisplay';
 import { openPinEntry } from '../scanner/navigation';
 import { BackHeader, Button, Group, ListGroup, Notice, Screen, ValueRow } from '../ui';
 import { describeSyncStatus } from './syncNotices';
@@ -14,7 +15,7 @@ export function SyncStatusScreen({ pairing }: { pairing: Pairing }) {
   const ticketCount = useSyncStore((state) => state.ticketCount);
   const nowMs = useNow();
   const { isRevoked, lastUploadAt } = pairing;
-  const updatedAt = pairing.lastDeltaSyncAt ?? pairing.lastFullSyncAt;
+  const updatedAt = getTicketListUpdateTime(pairing);
   return (
     <Screen
       header={<BackHeader title="Sync status" />}

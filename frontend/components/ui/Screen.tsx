@@ -16,6 +16,8 @@ interface ScreenProps {
   background?: ReactNode;
   /** False for content that scrolls by itself, such as a FlatList. */
   isScrollable?: boolean;
+  /** A tap on empty space leaves the focused text input focused, and reaches the screen's parent. */
+  keepsInputFocused?: boolean;
 }
 
 export function Screen({
@@ -25,6 +27,7 @@ export function Screen({
   overlay,
   background,
   isScrollable = true,
+  keepsInputFocused = false,
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const safeArea = {
@@ -48,7 +51,7 @@ export function Screen({
           {header && <View style={styles.column}>{header}</View>}
           {isScrollable ? (
             <ScrollView
-              keyboardShouldPersistTaps="handled"
+              keyboardShouldPersistTaps={keepsInputFocused ? 'always' : 'handled'}
               alwaysBounceVertical={false}
               contentContainerStyle={[styles.column, styles.content, styles.scrollContent]}
             >

@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
@@ -30,7 +31,9 @@ interface SheetProps {
 /** A modal bottom sheet, open while it is mounted. Pass it to Screen as `overlay`. */
 export function Sheet({ label, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
-  useBackHandler(onClose);
+  // A sheet stays mounted under a screen that one of its buttons opens.
+  const isFocused = useIsFocused();
+  useBackHandler(onClose, isFocused);
   return (
     <View
       role="dialog"

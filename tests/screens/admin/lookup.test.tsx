@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { colors } from '../../../frontend/theme';
 import { buildTickets } from '../../support/scenario';
-import { setUpAdminScenarios, unmountAfterEach } from '../../support/supervisor';
+import { queryHeading, setUpAdminScenarios, unmountAfterEach } from '../../support/supervisor';
 
 const { renderAdminScreen } = setUpAdminScenarios();
 
@@ -172,4 +173,16 @@ describe('a result', () => {
 
     expect(screen.getByRole('button', { name: 'Admit' })).toBeVisible();
   });
+
+  if (Platform.OS === 'android') {
+    it('leaves Back to the gate screen that its sheet has opened', async () => {
+      const { app } = await openTicketSheet({ gateId: null });
+      await app.pressButton('Select a gate');
+
+      await app.pressBack();
+
+      expect(queryHeading('Gate & ticket types')).toBeNull();
+      expect(queryHeading(ANA.holderName)).toBeVisible();
+    });
+  }
 });

@@ -7,6 +7,7 @@ import { spacing } from '../../../theme';
 import type { Pairing } from '../../../types/pairing';
 import type { Attendance } from '../../../types/tickets';
 import { calculatePercent, formatAge, formatCount } from '../../../utils/formatting';
+import { getTicketListUpdateTime } from '../../../utils/ticketDisplay';
 import {
   BackHeader,
   Card,
@@ -38,7 +39,7 @@ function Statistic({ title, value }: { title: string; value: string }) {
 
 function OfflineNotice({ pairing }: { pairing: Pairing }) {
   const nowMs = useNow();
-  const updatedAt = pairing.lastDeltaSyncAt ?? pairing.lastFullSyncAt;
+  const updatedAt = getTicketListUpdateTime(pairing);
   const age = updatedAt ? ` Ticket list updated ${formatAge(updatedAt, nowMs)}.` : '';
   return (
     <Notice
@@ -83,7 +84,7 @@ function AttendanceReport({ attendance, pairing }: { attendance: Attendance; pai
         <ArrivalsCard arrivalsByMinute={attendance.arrivalsByMinute} pairing={pairing} />
       </Group>
       <Group title="By ticket type">
-        <TicketTypeAttendance attendance={attendance} ticketTypes={pairing.ticketTypes} />
+        <TicketTypeAttendance attendance={attendance} pairing={pairing} />
       </Group>
     </>
   );

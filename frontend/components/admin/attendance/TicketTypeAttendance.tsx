@@ -1,25 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../theme';
-import type { TicketType } from '../../../types/api';
+import type { Pairing } from '../../../types/pairing';
 import type { Attendance } from '../../../types/tickets';
 import { formatCount } from '../../../utils/formatting';
+import { findTicketType } from '../../../utils/pairingState';
+import { getTicketTypeName } from '../../../utils/ticketDisplay';
 import { ListGroup, ProgressBar, Text } from '../../ui';
 import { describeAttendance } from './AttendanceTotal';
 
 interface TicketTypeAttendanceProps {
   attendance: Attendance;
-  ticketTypes: TicketType[];
+  pairing: Pairing;
 }
 
 /** The ticket types that have tickets, the largest first. */
-export function TicketTypeAttendance({ attendance, ticketTypes }: TicketTypeAttendanceProps) {
+export function TicketTypeAttendance({ attendance, pairing }: TicketTypeAttendanceProps) {
   const rows = [...attendance.byTicketType].sort((a, b) => b.ticketCount - a.ticketCount);
   return (
     <ListGroup>
       {rows.map((counts) => {
-        const ticketType = ticketTypes.find(({ id }) => id === counts.ticketTypeId);
-        const name = ticketType?.name ?? 'Unknown ticket type';
+        const name = getTicketTypeName(pairing, counts.ticketTypeId);
         return (
           <View
             key={counts.ticketTypeId}
@@ -42,7 +43,7 @@ export function TicketTypeAttendance({ attendance, ticketTypes }: TicketTypeAtte
               label={name}
               value={counts.checkedInCount}
               total={counts.ticketCount}
-              color={ticketType?.colour}
+              color={findTicketType(pairing, counts.ticketTypeId)?.colour}
             />
           </View>
         );

@@ -1,12 +1,10 @@
 import { StyleSheet, Text as NativeText, useWindowDimensions } from 'react-native';
 
-import { colors, tones } from '../../../theme';
+import { colors, LARGE_FONT_SCALE, tones } from '../../../theme';
 import { splitByMatches } from '../../../utils/searchHighlight';
 import { Badge, Row, Text, TouchableRow } from '../../ui';
 import type { TicketSummary } from './ticketSummary';
 
-/** From this text size on, a badge would leave too little width for a name. */
-const STACKED_FONT_SCALE = 1.4;
 const WORD_JOINER = '\u2060';
 
 interface TicketRowProps {
@@ -27,7 +25,7 @@ function highlightMatches(text: string, query: string) {
 
 export function TicketRow({ summary, query = '', onPress }: TicketRowProps) {
   const { title, ticketTypeName, codeSuffix, state } = summary;
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const isStacked = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
   const content = {
     label: [title, ticketTypeName, codeSuffix, state.label].join(', '),
     title: highlightMatches(title, query),

@@ -1,8 +1,13 @@
 import type { Tone } from '../../../theme';
 import type { Pairing } from '../../../types/pairing';
 import type { Ticket } from '../../../types/tickets';
-import { formatCodeSuffix, formatNames, formatRecentTime } from '../../../utils/formatting';
-import { findSelectedGate, findTicketType } from '../../../utils/pairingState';
+import { formatCodeSuffix, formatRecentTime } from '../../../utils/formatting';
+import { findSelectedGate } from '../../../utils/pairingState';
+import {
+  formatAdmittingGates,
+  getFirstScanDeviceName,
+  getTicketTypeName,
+} from '../../../utils/ticketDisplay';
 
 export interface TicketState {
   label: string;
@@ -25,18 +30,12 @@ function describeState(ticket: Ticket, pairing: Pairing, nowMs: number): TicketS
   }
   if (ticket.firstScanAt) {
     const time = formatRecentTime(ticket.firstScanAt, nowMs);
-    const isThisDevice = ticket.firstScanDeviceId === pairing.deviceId;
-    const device = isThisDevice ? 'this device' : (ticket.firstScanDeviceLabel ?? 'another device');
-    const refusal = `First scanned at ${time} on ${device}.`;
+    const refusal = `First scanned at ${time} on ${getFirstScanDeviceName(pairing, ticket)}.`;
     return { label: `Used ${time}`, tone: 'danger', refusal };
   }
   const selectedGate = findSelectedGate(pairing);
-  const gates = pairing.gates.filter((gate) => gate.ticketTypeIds.includes(ticket.ticketTypeId));
-  if (selectedGate && !gates.includes(selectedGate)) {
-    const gateNames = formatNames(
-      gates.map((gate) => gate.name),
-      'or',
-    );
+  if (selectedGate && !selectedGate.ticketTypeIds.includes(ticket.ticketTypeId)) {
+    const gateNames = formatAdmittingGates(pairing, ticket);
     const refusal = gateNames ? `This ticket is for ${gateNames}.` : 'No gate admits this type.';
     return { label: 'Other gate', tone: 'caution', refusal };
   }
@@ -46,7 +45,7 @@ function describeState(ticket: Ticket, pairing: Pairing, nowMs: number): TicketS
 export function summarizeTicket(ticket: Ticket, pairing: Pairing, nowMs: number): TicketSummary {
   return {
     title: ticket.holderName || 'No name on ticket',
-    ticketTypeName: findTicketType(pairing, ticket.ticketTypeId)?.name ?? 'Unknown ticket type',
+    ticketTypeName: getTicketTypeName(pairing, ticket.ticketTypeId),
     codeSuffix: formatCodeSuffix(ticket.code),
     state: describeState(ticket, pairing, nowMs),
   };
