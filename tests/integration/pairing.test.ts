@@ -1,30 +1,10 @@
-import { HOUR_MS, MINUTE_MS } from '../../frontend/constants/timing';
-import { DEVICE_TOKEN_KEY } from '../../frontend/services/pairing/credentials';
-import { buildTickets, setUpScenarios } from '../support/scenario';
-import { getResponseData } from '../support/serverOrganizer';
+import { MINUTE_MS } from '../../frontend/constants/timing';
+import { setUpScenarios } from '../support/scenario';
 import { createTestDevice } from '../support/testDevice';
-import { failRequest, respondWithError } from '../support/testNetwork';
+import { failRequest } from '../support/testNetwork';
+import { endEvent, submitCode } from './pairingSteps';
 
-const { getServer, createEvent, startPairedDevice, startOfflineDevice, listStoredScans } =
-  setUpScenarios();
-
-function submitCode(device, code) {
-  const input = { serverUrl: getServer().url, code, label: 'North 1' };
-  return device.stores.pairing.getState().pairDevice(input);
-}
-
-function renewPairing(device, code) {
-  return device.stores.pairing.getState().renewPairing({ code, label: 'North 1' });
-}
-
-function endEvent(event) {
-  return getResponseData(
-    getServer().organizer.client.PATCH('/organizer/events/{event_id}', {
-      params: { path: { event_id: event.id } },
-      body: { endsAt: new Date(Date.now() - HOUR_MS / 2).toISOString() },
-    }),
-  );
-}
+const { getServer, createEvent, startPairedDevice } = setUpScenarios();
 
 describe('pairing', () => {
   it('fails with code_not_found for an unknown code', async () => {
@@ -42,7 +22,7 @@ describe('pairing', () => {
   it('fails with event_ended after the end', async () => {
     const event = await createEvent();
     const { code } = await event.createDevice();
-    await endEvent(event);
+    await endEvent(getServer(), event);
 
     expect(await submitCode(createTestDevice(getServer().url), code)).toBe('event_ended');
   });
@@ -103,84 +83,5 @@ describe('pairing', () => {
     const { device } = await startPairedDevice();
 
     await expect(device.pairWith(await createEvent())).rejects.toThrow('already paired');
-  });
-});
-
-describe('a code that is reset with three scans pending', () => {
-  async function startResetDevice() {
-    const scenario = await startOfflineDevice(buildTickets(4));
-    for (const { code } of buildTickets(3)) await scenario.device.scanCode(code);
-    await getResponseData(
-      getServer().organizer.client.POST('/organizer/devices/{device_id}/reset', {
-        params: { path: { device_id: scenario.deviceId } },
-      }),
-    );
-    await scenario.device.setNetwork(true);
-    return scenario;
-  }
-
-  it('marks the pairing revoked and keeps the scans', async () => {
-    const { device } = await startResetDevice();
-
-    expect(device.stores.pairing.getState().pairing.isRevoked).toBe(true);
-    expect(await device.readScanCounts()).toMatchObject({ pendingCount: 3 });
-  });
-
-  it('goes on scanning and sends no further request', async () => {
-    const { device } = await startResetDevice();
-    const requestCount = device.network.countRequests();
-
-    expect(await device.scanCode('TICKET-4')).toBe('VALID');
-    await device.clock.advanceTime(10 * MINUTE_MS);
-
-    expect(device.network.countRequests()).toBe(requestCount);
-  });
-
-  it('stores each scan once after pairing again past the end of the event', async () => {
-    const { device, event, deviceCode } = await startResetDevice();
-    await endEvent(event);
-
-    expect(await renewPairing(device, deviceCode)).toBeNull();
-    await device.network.waitUntilIdle();
-
-    expect(await listStoredScans(event.id)).toHaveLength(3);
-    expect(await device.readScanCounts()).toMatchObject({ unsyncedCount: 0 });
-  });
-
-  it("refuses another event's code", async () => {
-    const { device } = await startResetDevice();
-    const { code } = await (await createEvent()).createDevice();
-
-    expect(await renewPairing(device, code)).toBe('event_mismatch');
-  });
-});
-
-describe('the stored token', () => {
-  it.each([401, 403])("revokes the pairing on the API's status %d", async (status) => {
-    const { device } = await startPairedDevice(buildTickets(1));
-    device.network.interceptRequests('/scans/batch', respondWithError(status, 'refused'));
-
-    await device.scanCode('TICKET-1');
-    await device.network.waitUntilIdle();
-
-    expect(device.stores.pairing.getState().pairing.isRevoked).toBe(true);
-  });
-
-  it('revokes the pairing when it is missing', async () => {
-    const { device } = await startPairedDevice();
-    await device.dependencies.secureStorage.removeItem(DEVICE_TOKEN_KEY);
-
-    await device.restartApp();
-
-    expect(device.stores.pairing.getState().pairing.isRevoked).toBe(true);
-  });
-
-  it('does not revoke the pairing when it cannot be read', async () => {
-    const { device } = await startPairedDevice();
-    jest.spyOn(device.dependencies.secureStorage, 'getItem').mockRejectedValue(new Error('locked'));
-
-    await device.restartApp();
-
-    expect(device.stores.pairing.getState().pairing.isRevoked).toBe(false);
   });
 });

@@ -5,13 +5,9 @@ import { UnsyncedScansError } from '../../frontend/services/pairing/errors';
 import { buildTickets, setUpScenarios } from '../support/scenario';
 import { createTestDevice } from '../support/testDevice';
 import { hangRequest } from '../support/testNetwork';
+import { submitCode } from './pairingSteps';
 
 const { getServer, createEvent, startPairedDevice, startOfflineDevice } = setUpScenarios();
-
-function submitCode(device, code) {
-  const input = { serverUrl: getServer().url, code, label: 'North 1' };
-  return device.stores.pairing.getState().pairDevice(input);
-}
 
 async function readDatabaseFiles(device) {
   const [{ file }] = await device.connection.query('PRAGMA database_list', []);

@@ -145,14 +145,16 @@ it('stores a scan once when the disk is too full for its acknowledgement', async
 });
 
 describe.each([200, 302, 403])('a captive portal that answers %d with HTML', (status) => {
-  const portal = createServer((_request, response) => {
+  const requestedPaths = new Set();
+  const portal = createServer((request, response) => {
+    requestedPaths.add(request.url);
     response.writeHead(status, { 'Content-Type': 'text/html', Location: '/login' });
     response.end('<html>Accept the terms</html>');
   });
   beforeAll(() => once(portal.listen(0, '127.0.0.1'), 'listening'));
   afterAll(() => void portal.close().closeAllConnections());
 
-  it('counts as offline, acknowledges no scan and does not revoke the pairing', async () => {
+  async function scanBehindPortal() {
     const { device } = await startPairedDevice(buildTickets(1));
     device.network.interceptRequests('', (_request, forward) =>
       forward(`http://127.0.0.1:${portal.address().port}`),
@@ -161,10 +163,21 @@ describe.each([200, 302, 403])('a captive portal that answers %d with HTML', (st
     await device.setNetwork(true);
     await device.scanCode('TICKET-1');
     await device.clock.advanceTime(MINUTE_MS);
+    return device;
+  }
+
+  it('counts as offline, acknowledges no scan and does not revoke the pairing', async () => {
+    const device = await scanBehindPortal();
 
     expect(device.services.sync.getStatus().isOnline).toBe(false);
     expect(await device.readScanCounts()).toMatchObject({ pendingCount: 1 });
     expect(device.stores.pairing.getState().pairing.isRevoked).toBe(false);
+  });
+
+  it('receives no request at its Location', async () => {
+    await scanBehindPortal();
+
+    expect([...requestedPaths]).toEqual(['/']);
   });
 });
 

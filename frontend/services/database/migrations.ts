@@ -39,7 +39,7 @@ const INITIAL_SCHEMA = `
     failure_count INTEGER NOT NULL DEFAULT 0
   );
   CREATE INDEX scans_by_result ON scans (result);
-  CREATE INDEX pending_scans ON scans (sequence) WHERE sync_state = 'pending';
+  CREATE INDEX pending_scans ON scans (synced_at, sequence) WHERE sync_state = 'pending';
 
   -- The scanner shows these counts after each scan. Counting rows would slow as the log grows.
   CREATE TABLE scan_counts (

@@ -2,11 +2,16 @@ import { UPLOAD_BATCH_SIZE, UPLOAD_MAX_FAILURE_COUNT } from '../../constants/lim
 import type { ScanAcknowledgement, ScanUpload } from '../../types/api';
 import type { SqlConnection } from '../../types/dependencies';
 
+const REQUEUE_SCANS = `
+  UPDATE scans SET sync_state = 'pending', failure_count = 0, sync_error = NULL`;
+
+/** Returns the oldest pending scans. Those never acknowledged precede those that are sent again. */
 export function readPendingBatch(connection: SqlConnection): Promise<ScanUpload[]> {
   return connection.query(
     `SELECT id, gate_id AS gateId, ticket_id AS ticketId, raw_code AS rawCode, result,
        bypass_reason AS bypassReason, bypass_note AS bypassNote, scanned_at AS scannedAt
-     FROM scans WHERE sync_state = 'pending' ORDER BY sequence LIMIT ${UPLOAD_BATCH_SIZE}`,
+     FROM scans WHERE sync_state = 'pending'
+     ORDER BY synced_at NULLS FIRST, sequence LIMIT ${UPLOAD_BATCH_SIZE}`,
     [],
   );
 }
@@ -37,8 +42,9 @@ export function countUploadFailure(connection: SqlConnection, scans: ScanUpload[
 }
 
 export function requeueFailedScans(connection: SqlConnection): Promise<void> {
-  return connection.execute(
-    `UPDATE scans SET sync_state = 'pending', failure_count = 0, sync_error = NULL
-     WHERE sync_state = 'failed'`,
-  );
+  return connection.execute(`${REQUEUE_SCANS} WHERE sync_state = 'failed'`);
+}
+
+export function requeueAllScans(connection: SqlConnection): Promise<void> {
+  return connection.execute(REQUEUE_SCANS);
 }

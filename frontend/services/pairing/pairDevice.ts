@@ -8,7 +8,7 @@ import { requestPairing } from '../api/deviceApi';
 import type { TransportOptions } from '../api/transport';
 import type { ServiceContext } from '../context';
 import { writePairing } from '../database/pairingQueries';
-import { requeueFailedScans } from '../database/uploadQueue';
+import { requeueAllScans } from '../database/uploadQueue';
 import { DEVICE_TOKEN_KEY, getOrCreateInstallationId } from './credentials';
 import { InsecureServerError } from './errors';
 import { loadPairing, updatePairing } from './pairingRepository';
@@ -87,7 +87,8 @@ export async function renewPairing(
   const input = { serverUrl: pairing.serverUrl, code, label };
   const fields = await claimDeviceCode(context, transport, input, pairing.event.id);
   await updatePairing(context, pairing.id, async (connection, currentPairing) => {
-    await requeueFailedScans(connection);
+    // A server restored from a backup lacks scans that it once acknowledged. It ignores known ids.
+    await requeueAllScans(connection);
     return { ...fields, gateId: currentPairing.gateId ?? fields.gateId };
   });
   context.events.emit('scansUpdated');
