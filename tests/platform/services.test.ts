@@ -40,12 +40,15 @@ describe('services on the native adapters', () => {
     expect([...storedItems.values()]).toContainEqual(expect.stringMatching(jsonWebTokenPattern));
   });
 
-  it('stays paired when the token is unreadable after a restart', async () => {
+  it('stays paired and uploads later when the token is unreadable after a restart', async () => {
     await services.scans.scanCode('PENDING-1');
     const restartedServices = createServices(createServiceDependencies());
     getItemAsync.mockRejectedValueOnce(new Error('User interaction is not allowed'));
-
     expect(await restartedServices.sync.uploadInBackground()).toBe(false);
+
+    await restartedServices.sync.uploadInBackground();
+
+    expect(await restartedServices.scans.readScanCounts()).toMatchObject({ syncedCount: 1 });
     expect(await restartedServices.pairing.loadPairing()).toMatchObject({ isRevoked: false });
   });
 
