@@ -4,8 +4,9 @@ import path from 'node:path';
 import { Resvg } from '@resvg/resvg-js';
 
 import createConfig from '../../frontend/app.config';
+import { FRONTEND_DIRECTORY } from '../server/paths';
 
-const IMAGE_DIRECTORY = path.join(__dirname, '../../frontend/assets/images');
+const IMAGE_DIRECTORY = path.join(FRONTEND_DIRECTORY, 'assets/images');
 const IMAGE_SIZE_PX = 1024;
 
 // Without its own width and height, the mark fills the element that contains it.

@@ -3,12 +3,14 @@ import path from 'node:path';
 
 import { WaveFile } from 'wavefile';
 
+import { FRONTEND_DIRECTORY } from '../server/paths';
+
 interface Note {
   frequencyHz: number;
   durationMs: number;
 }
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../../frontend/assets/tones');
+const OUTPUT_DIRECTORY = path.join(FRONTEND_DIRECTORY, 'assets/tones');
 const SAMPLE_RATE_HZ = 22_050;
 const PEAK_AMPLITUDE = 32_000;
 const FADE_MS = 5;

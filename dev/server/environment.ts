@@ -1,6 +1,6 @@
 const DEFAULT_DATABASE_URL = 'postgresql://postgres:postgres@127.0.0.1:5432/gateline';
 
-export const DEVELOPMENT_SECRET_KEY = 'development-secret-key-not-for-production-use';
+const DEVELOPMENT_SECRET_KEY = 'development-secret-key-not-for-production-use';
 export const DEVELOPMENT_ORGANIZER_API_KEY = 'development-organizer-key-not-for-production';
 
 export function getDatabaseUrl(): string {

@@ -1,14 +1,10 @@
-import path from 'node:path';
-
 import { concurrently, type ConcurrentlyCommandInput } from 'concurrently';
 
 import { EXPO_ENVIRONMENT } from '../server/expo';
-import { DEV_DIRECTORY, REPOSITORY_DIRECTORY } from '../server/paths';
+import { BACKEND_DIRECTORY, DEV_DIRECTORY, FRONTEND_DIRECTORY } from '../server/paths';
 import { type Addresses, PORTS } from './addresses';
 
 type Environment = Record<string, string>;
-
-const BACKEND_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'backend');
 
 export function createApiCommand(addresses: Addresses, env: Environment): ConcurrentlyCommandInput {
   return {
@@ -32,7 +28,7 @@ export function createWorkerCommand(env: Environment): ConcurrentlyCommandInput 
 export function createMetroCommand(addresses: Addresses): ConcurrentlyCommandInput {
   return {
     name: 'metro',
-    cwd: path.join(REPOSITORY_DIRECTORY, 'frontend'),
+    cwd: FRONTEND_DIRECTORY,
     command: `expo start --dev-client --port ${PORTS.METRO_PORT} --host ${addresses.isLan ? 'lan' : 'localhost'}`,
     env: {
       ...EXPO_ENVIRONMENT,

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { FRONTEND_DIRECTORY, runExpo } from './expoCli';
+import { FRONTEND_DIRECTORY } from '../../server/paths';
+import { runExpo } from './expoCli';
 
 const PLATFORMS = ['ios', 'android'];
 /** Source map paths start at the repository's root. */

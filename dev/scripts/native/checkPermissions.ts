@@ -5,7 +5,8 @@ import path from 'node:path';
 import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
 
-import { FRONTEND_DIRECTORY, REPOSITORY_DIRECTORY, runExpo } from './expoCli';
+import { FRONTEND_DIRECTORY, REPOSITORY_DIRECTORY } from '../../server/paths';
+import { runExpo } from './expoCli';
 
 const { getMainApplicationOrThrow, readAndroidManifestAsync } = AndroidConfig.Manifest;
 
