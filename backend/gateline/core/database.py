@@ -9,7 +9,7 @@ import anyio
 import psycopg
 from fastapi import Depends
 from psycopg.rows import DictRow, dict_row
-from sqlalchemy import URL, Engine, make_url
+from sqlalchemy import URL, Connection, Engine, make_url
 from sqlmodel import Session, create_engine
 
 from gateline.core.settings import get_settings
@@ -61,9 +61,9 @@ def get_engine() -> Engine:
 
 
 @contextmanager
-def begin_session() -> Iterator[Session]:
+def begin_session(connection: Connection | None = None) -> Iterator[Session]:
     """Open a session that commits on exit, or rolls back on an exception."""
-    with Session(get_engine(), expire_on_commit=False) as session:
+    with Session(connection or get_engine(), expire_on_commit=False) as session:
         yield session
         session.commit()
 
@@ -84,7 +84,8 @@ async def run_in_transaction(
     """Call a service function from async code, in a worker thread and its own transaction."""
 
     def run_function() -> ResultT:
-        with begin_session() as session:
+        # The session keeps this connection if `function` commits, which saves a checkout and ping.
+        with get_engine().connect() as connection, begin_session(connection) as session:
             return function(session, *args, **kwargs)
 
     return await anyio.to_thread.run_sync(run_function, limiter=transaction_limiter)
