@@ -21,10 +21,12 @@ export class StorageFullError extends Error {
   override name = 'StorageFullError';
 }
 
-const CONNECTION_PRAGMAS = `
+// The cache grows to 32 MB at most, which holds the tickets of an event of 100,000.
+export const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA secure_delete = ON;
+  PRAGMA cache_size = -32000;
 `;
 
 function isDiskFullError(error: unknown): boolean {

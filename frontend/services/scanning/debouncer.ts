@@ -10,26 +10,33 @@ export interface Debouncer {
 
 /** Each code has its own sliding window, so a ticket held in view is processed only once. */
 export function createDebouncer(clock: Clock): Debouncer {
+  // In the order of the latest read, so the expired windows come first.
   const lastReadTimes = new Map<string, number>();
 
-  function startWindow(code: string): void {
-    lastReadTimes.set(code, clock.now());
+  function isInWindow(code: string): boolean {
+    const lastReadMs = lastReadTimes.get(code) ?? -Infinity;
+    // The difference is negative after the device clock has been set back.
+    return Math.abs(clock.now() - lastReadMs) < DEBOUNCE_MS;
   }
 
   function deleteExpiredWindows(): void {
-    const nowMs = clock.now();
-    for (const [code, lastReadMs] of lastReadTimes) {
-      // The difference is negative after the device clock has been set back.
-      if (Math.abs(nowMs - lastReadMs) >= DEBOUNCE_MS) lastReadTimes.delete(code);
+    for (const code of lastReadTimes.keys()) {
+      if (isInWindow(code)) return;
+      lastReadTimes.delete(code);
     }
+  }
+
+  function startWindow(code: string): void {
+    deleteExpiredWindows();
+    lastReadTimes.delete(code);
+    lastReadTimes.set(code, clock.now());
   }
 
   return {
     startWindow,
     endWindow: (code) => lastReadTimes.delete(code),
     suppressRead(code) {
-      deleteExpiredWindows();
-      if (!lastReadTimes.has(code)) return false;
+      if (!isInWindow(code)) return false;
       startWindow(code);
       return true;
     },
