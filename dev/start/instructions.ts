@@ -18,5 +18,6 @@ export function formatInstructions(addresses: Addresses, demo: DemoSummary): str
   rows.push(['Supervisor PIN', demo.pin]);
 
   const lines = rows.map(([label, value]) => `  ${label.padEnd(LABEL_WIDTH)}${value}`);
-  return ['', `${demo.eventName} is ready. Ctrl-C stops everything.`, '', ...lines, ''].join('\n');
+  const heading = `Starting Gateline with ${demo.eventName}. Ctrl-C stops everything.`;
+  return ['', heading, '', ...lines, ''].join('\n');
 }
