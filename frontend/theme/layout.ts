@@ -39,6 +39,8 @@ export const sizes = {
   viewfinder: 264,
   pinPrompt: 320,
   column: 560,
+  /** The shortest screen side of a tablet, as Android defines it. */
+  tabletWidth: 600,
   /** Windows lower than this get smaller illustrations and gaps. */
   compactHeight: 700,
 } as const;
@@ -47,7 +49,7 @@ export const iconSizes = { xs: 16, sm: 20, md: 24, lg: 32, xl: 40 } as const;
 
 export const opacities = { pressed: 0.7, disabled: 0.35 } as const;
 
-/** From this system font scale on, items that share a row are stacked. */
+/** From this system font scale on, items that share a row are stacked, and decoration is left out. */
 export const LARGE_FONT_SCALE = 1.3;
 
 export const ANIMATION_DURATION_MS = 200;

@@ -133,6 +133,15 @@ describe('a keyboard scanner', () => {
     expect(screen.getByText('VALID')).toBeVisible();
   });
 
+  it('is named as the way to scan while the camera is denied', async () => {
+    const { device } = await createPairedDevice(OPTIONS);
+    device.camera.state.permission = 'denied';
+
+    await renderApp(device, OPTIONS.settings);
+
+    expect(screen.getByText('Keyboard scanner is on')).toBeVisible();
+  });
+
   it('can reach no input and no control on the PIN screen', async () => {
     const { app } = await renderOfflineScanner(OPTIONS);
 

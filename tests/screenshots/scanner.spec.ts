@@ -84,6 +84,27 @@ test('a camera that is not available', async ({ festivalPhone: phone }) => {
   }
 });
 
+test('a keyboard scanner', async ({ event, pairedPhone: phone }) => {
+  const { page } = phone;
+  await openAdminMenu(page, event.pin);
+  await pressButton(page, 'Settings');
+  await page.getByRole('switch', { name: 'Keyboard scanner' }).click();
+  await captureScreen(page, 'settings-keyboard-scanner');
+  await pressButton(page, 'Back');
+
+  await page.clock.install();
+  await pressButton(page, 'Lock');
+  await expect(page.getByRole('button', { name: 'Turn torch on' })).toBeVisible();
+  await page.clock.fastForward(CAMERA_IDLE_TIMEOUT_MS);
+  await expect(page.getByText('Camera paused')).toBeVisible();
+  await captureScreen(page, 'scanner-keyboard-paused');
+
+  await phone.setControls({ isForeground: false });
+  await phone.setControls({ cameraPermission: 'denied', isForeground: true });
+  await expect(page.getByText('Camera access is off')).toBeVisible();
+  await captureScreen(page, 'scanner-keyboard-camera-denied');
+});
+
 test('no gate', async ({ event, phone }) => {
   await event.putTickets([FESTIVAL_TICKETS.valid]);
   await phone.pair((await event.createDevice(null)).code);

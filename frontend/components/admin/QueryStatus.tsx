@@ -1,8 +1,8 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { ServiceQuery } from '../../hooks/useServiceQuery';
-import { colors } from '../../theme';
-import { Button, StateMessage } from '../ui';
+import { colors, spacing } from '../../theme';
+import { Button, StateMessage, Text } from '../ui';
 
 interface QueryStatusProps {
   query: ServiceQuery<unknown>;
@@ -14,13 +14,10 @@ interface QueryStatusProps {
 export function QueryStatus({ query, subject }: QueryStatusProps) {
   if (!query.hasFailed) {
     return (
-      <ActivityIndicator
-        accessible
-        role="progressbar"
-        aria-label={`Loading ${subject}`}
-        color={colors.accent}
-        style={styles.spinner}
-      />
+      <View accessible role="progressbar" aria-label={`Loading ${subject}`} style={styles.loading}>
+        <ActivityIndicator size="large" color={colors.accent} aria-hidden />
+        <Text color="textSecondary" isCentered>{`Loading ${subject}…`}</Text>
+      </View>
     );
   }
   return (
@@ -36,5 +33,5 @@ export function QueryStatus({ query, subject }: QueryStatusProps) {
 }
 
 const styles = StyleSheet.create({
-  spinner: { flexGrow: 1 },
+  loading: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
 });

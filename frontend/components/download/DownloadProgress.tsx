@@ -20,9 +20,7 @@ export function DownloadProgress({ pairing, isStopped }: DownloadProgressProps) 
   return (
     <Card style={styles.card}>
       <View style={styles.titleRow}>
-        <Text variant="bodyStrong" style={styles.title}>
-          {isComplete ? 'Tickets downloaded' : progressTitle}
-        </Text>
+        <Text variant="bodyStrong">{isComplete ? 'Tickets downloaded' : progressTitle}</Text>
         <Text variant="bodyStrong" color="accent" isTabular>{`${percent}%`}</Text>
       </View>
       <ProgressBar label="Ticket download" value={percent} total={100} />
@@ -37,6 +35,10 @@ export function DownloadProgress({ pairing, isStopped }: DownloadProgressProps) 
 
 const styles = StyleSheet.create({
   card: { padding: spacing.lg + spacing.xs },
-  titleRow: { flexDirection: 'row', gap: spacing.md },
-  title: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
 });

@@ -8,7 +8,7 @@ import { useIsForeground } from '../../hooks/useIsForeground';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useScannerStore, useSettingsStore } from '../../hooks/useStores';
 import type { Pairing } from '../../types/pairing';
-import { Button, StateMessage } from '../ui';
+import { Button, Notice, StateMessage } from '../ui';
 import { CameraBackground } from './CameraBackground';
 import { CameraControls } from './CameraControls';
 import { CameraUnavailable } from './CameraUnavailable';
@@ -63,17 +63,16 @@ export function GateScanner({ pairing }: { pairing: Pairing }) {
         )
       }
     >
+      {keyboardScanner && !isCameraShown && access.status !== 'loading' && (
+        <Notice tone="accent" icon="barcode-outline" title="Keyboard scanner is on" />
+      )}
       {isCameraShown && <Viewfinder />}
       {isPaused && (
         <StateMessage
           icon="pause"
           tone="accent"
           title="Camera paused"
-          message={
-            keyboardScanner
-              ? 'The keyboard scanner still reads tickets.'
-              : 'Saving battery while the line is quiet.'
-          }
+          message="Saving battery while the line is quiet."
         >
           <Button label="Tap to resume" onPress={recordActivity} />
         </StateMessage>

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useSyncStore } from '../../hooks/useStores';
-import { colors, LARGE_FONT_SCALE, radii, sizes, spacing } from '../../theme';
+import { colors, radii, sizes, spacing } from '../../theme';
 import type { SyncStatus } from '../../types/sync';
 import { formatCount } from '../../utils/formatting';
 import { Chip, Text, Touchable } from '../ui';
@@ -37,7 +38,7 @@ export function ScannerFooter({ isRevoked }: { isRevoked: boolean }) {
   const { admittedCount, unsyncedCount } = useSyncStore((state) => state.scanCounts);
   const connection = useSyncStore((state) => getConnection(state.status));
   const isCompact = useIsCompact();
-  const isStacked = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const isStacked = useHasLargeText();
   const chip = CONNECTION_CHIPS[isRevoked ? 'revoked' : connection];
   return (
     <Touchable

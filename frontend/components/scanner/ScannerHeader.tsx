@@ -1,7 +1,7 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsCompact } from '../../hooks/useIsCompact';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import type { TicketType } from '../../types/api';
 import { Chip, IconButton, Text, TicketTypeChip } from '../ui';
 import { openPinEntry } from './navigation';
@@ -19,6 +19,8 @@ interface ScannerHeaderProps {
 
 export function ScannerHeader({ eventName, gateName, ticketTypes }: ScannerHeaderProps) {
   const isCompact = useIsCompact();
+  // The chips scroll to the window's edges, which on a tablet lie outside the column.
+  const gutterWidth = spacing.lg + Math.max(0, useWindowDimensions().width - sizes.column) / 2;
   const isGateNameShort = gateName.length <= SHORT_GATE_NAME_MAX_LENGTH;
   return (
     <View style={styles.header}>
@@ -44,8 +46,8 @@ export function ScannerHeader({ eventName, gateName, ticketTypes }: ScannerHeade
           keyboardShouldPersistTaps="always"
           showsHorizontalScrollIndicator={false}
           alwaysBounceHorizontal={false}
-          style={styles.scroller}
-          contentContainerStyle={styles.chips}
+          style={{ marginHorizontal: -gutterWidth }}
+          contentContainerStyle={[styles.chips, { paddingHorizontal: gutterWidth }]}
         >
           {ticketTypes.length > VISIBLE_CHIP_COUNT && (
             <Chip label={`${ticketTypes.length} types`} />
@@ -64,6 +66,5 @@ const styles = StyleSheet.create({
   header: { gap: spacing.sm },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   titles: { flex: 1 },
-  scroller: { marginHorizontal: -spacing.lg },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  chips: { gap: spacing.sm },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { colors, iconSizes, type IconName } from '../../theme';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -13,7 +14,6 @@ interface MenuRowProps {
   /** Replaces the chevron. Pass null for a row that opens no screen. */
   trailing?: ReactNode;
   isDestructive?: boolean;
-  isDisabled?: boolean;
 }
 
 export function Chevron() {
@@ -27,8 +27,8 @@ export function MenuRow({
   onPress,
   trailing = <Chevron />,
   isDestructive = false,
-  isDisabled,
 }: MenuRowProps) {
+  const hasLargeText = useHasLargeText();
   return (
     <TouchableRow
       label={title}
@@ -36,10 +36,11 @@ export function MenuRow({
       title={title}
       titleColor={isDestructive ? 'textDanger' : undefined}
       subtitle={subtitle}
-      leading={<IconTile icon={icon} tone={isDestructive ? 'danger' : undefined} />}
+      leading={
+        !hasLargeText && <IconTile icon={icon} tone={isDestructive ? 'danger' : undefined} />
+      }
       trailing={trailing}
       onPress={() => onPress()}
-      isDisabled={isDisabled}
     />
   );
 }

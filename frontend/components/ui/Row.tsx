@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, opacities, sizes, spacing, type ColorName, type TextVariant } from '../../theme';
+import { colors, sizes, spacing, type ColorName, type TextVariant } from '../../theme';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -51,7 +51,7 @@ export function Row({ label, ...content }: RowContentProps & { label?: string })
 }
 
 type TouchableRowProps = RowContentProps &
-  Pick<TouchableProps, 'label' | 'role' | 'onPress' | 'isDisabled' | 'accessibilityHint'> & {
+  Pick<TouchableProps, 'label' | 'role' | 'onPress' | 'accessibilityHint'> & {
     isChecked?: boolean;
   };
 
@@ -59,7 +59,6 @@ export function TouchableRow({
   label,
   role,
   onPress,
-  isDisabled,
   isChecked,
   accessibilityHint,
   ...content
@@ -69,10 +68,9 @@ export function TouchableRow({
       label={label}
       role={role}
       onPress={onPress}
-      isDisabled={isDisabled}
       aria-checked={isChecked}
       accessibilityHint={accessibilityHint}
-      style={[styles.row, isDisabled && styles.disabled]}
+      style={styles.row}
       pressedStyle={styles.pressed}
     >
       <RowContent {...content} />
@@ -91,5 +89,4 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1 },
   pressed: { backgroundColor: colors.control },
-  disabled: { opacity: opacities.disabled },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { colors, radii, sizes, spacing, type IconName } from '../../theme';
 import { IconTile } from './IconTile';
 import { TouchableRow } from './Row';
@@ -14,6 +15,7 @@ interface SwitchRowProps {
 
 /** The whole row is the switch, so the target is large and a screen reader finds one control. */
 export function SwitchRow({ icon, title, subtitle, isOn, onChange }: SwitchRowProps) {
+  const hasLargeText = useHasLargeText();
   return (
     <TouchableRow
       role="switch"
@@ -23,7 +25,7 @@ export function SwitchRow({ icon, title, subtitle, isOn, onChange }: SwitchRowPr
       onPress={() => onChange(!isOn)}
       title={title}
       subtitle={subtitle}
-      leading={<IconTile icon={icon} />}
+      leading={!hasLargeText && <IconTile icon={icon} />}
       trailing={
         <View style={[styles.track, isOn && styles.trackOn]}>
           <View style={styles.thumb} />

@@ -61,5 +61,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  name: { flexShrink: 1 },
+  // The counts move to their own line only when enlarged text makes them wider than the other half.
+  name: { flexGrow: 1, flexBasis: '50%' },
 });

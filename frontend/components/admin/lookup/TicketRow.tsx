@@ -1,6 +1,7 @@
-import { StyleSheet, Text as NativeText, useWindowDimensions } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 
-import { colors, LARGE_FONT_SCALE, tones } from '../../../theme';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
+import { colors, tones } from '../../../theme';
 import { splitByMatches } from '../../../utils/searchHighlight';
 import { Badge, Row, Text, TouchableRow } from '../../ui';
 import type { TicketSummary } from './ticketSummary';
@@ -25,7 +26,7 @@ function highlightMatches(text: string, query: string) {
 
 export function TicketRow({ summary, query = '', onPress }: TicketRowProps) {
   const { title, ticketTypeName, codeSuffix, state } = summary;
-  const isStacked = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const isStacked = useHasLargeText();
   const content = {
     label: [title, ticketTypeName, codeSuffix, state.label].join(', '),
     title: highlightMatches(title, query),
