@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { REFUSAL_DISMISS_FACTOR } from '../constants/timing';
+import { LAST_RESULT_TIMEOUT_MS, REFUSAL_DISMISS_FACTOR } from '../constants/timing';
 import type { Services } from '../services/createServices';
 import { StorageFullError } from '../services/database/database';
 import { createDebouncer } from '../services/scanning/debouncer';
@@ -18,7 +18,7 @@ export type ScanFailure = 'storage_full' | 'save_failed';
 export interface ScannerState {
   /** The latest committed scan. */
   lastOutcome: ScanOutcome | null;
-  /** `result` closes itself and blocks the camera. `review` is the reopened last result. */
+  /** `result` blocks the camera. `review` is the reopened last result. */
   overlay: 'result' | 'review' | null;
   /** The latest scan was not saved. Reads are ignored until this is cleared. */
   failure: ScanFailure | null;
@@ -119,7 +119,10 @@ export function createScannerStore(
       clearFailure: () => set({ failure: null }),
 
       reviewLastOutcome() {
-        if (get().lastOutcome && !isBusy()) set({ overlay: 'review' });
+        if (!get().lastOutcome || isBusy()) return;
+        set({ overlay: 'review' });
+        // Left open over a paused camera, an old VALID would pass for the next ticket's result.
+        dismissTimer.start(LAST_RESULT_TIMEOUT_MS);
       },
 
       resetScanner() {

@@ -1,9 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { LAST_RESULT_TIMEOUT_MS } from '../../constants/timing';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useBackHandler } from '../../hooks/useBackHandler';
@@ -49,11 +48,6 @@ export function ResultOverlay({ outcome, pairing, isReview, onDismiss }: ResultO
   const [announcement] = useState(summary);
   useAnnouncement(announcement);
   useBackHandler(onDismiss);
-  // Left open over a paused camera, an old VALID would pass for the next ticket's result.
-  useEffect(
-    () => (isReview ? clock.setTimeout(onDismiss, LAST_RESULT_TIMEOUT_MS) : undefined),
-    [clock, isReview, onDismiss],
-  );
 
   return (
     <View
