@@ -58,7 +58,6 @@ test('renews the heartbeat each minute', async ({ event, phone, server }) => {
     await phone.page.clock.fastForward('01:00');
   }
   await phone.page.clock.install();
-  await phone.restart();
   await phone.pair(device.code);
   await expect.poll(getHeartbeatAgeSeconds).toBeLessThan(60);
 
