@@ -40,5 +40,8 @@ module.exports = {
   globalTeardown: '<rootDir>/tests/support/globalTeardown.ts',
   // Each worker runs an API process, and PostgreSQL allows 100 connections by default.
   maxWorkers: Math.min(availableParallelism(), 4),
-  testTimeout: 60_000,
+  // A worker's heap grows with each test file, and would approach Node's limit with few workers.
+  workerIdleMemoryLimit: '1GB',
+  // With an empty cache, the first test that renders the app also waits for Babel.
+  testTimeout: 120_000,
 };
