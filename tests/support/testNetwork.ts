@@ -31,23 +31,24 @@ export function respondWithPings(clock: Clock): Interceptor {
   });
 }
 
+/** Buffers every body but the change stream's, so that `waitUntilIdle` covers its transfer too. */
+async function fetchBuffered(request: Request, init?: RequestInit) {
+  const response = await fetch(request, init);
+  if (response.headers.get('Content-Type')?.startsWith('text/event-stream')) return response;
+  return new Response((await response.text()) || null, { status: response.status });
+}
+
 /** The network between one device and a real server, with a record of requests and with faults. */
 export function createTestNetwork() {
   const connectivity = createObservableFlag(true);
   const interceptors = new Map<string, Interceptor>();
   const requestPaths: string[] = [];
-  let inFlightCount = 0;
+  const inFlightRequests = new Set<Promise<Response>>();
 
-  async function forwardRequest(request: Request, init?: RequestInit) {
-    inFlightCount += 1;
-    try {
-      const response = await fetch(request, init);
-      if (response.headers.get('Content-Type')?.startsWith('text/event-stream')) return response;
-      // The body is buffered so that `waitUntilIdle` covers its transfer too.
-      return new Response((await response.text()) || null, { status: response.status });
-    } finally {
-      inFlightCount -= 1;
-    }
+  function forwardRequest(request: Request, init?: RequestInit) {
+    const response = fetchBuffered(request, init).finally(() => inFlightRequests.delete(response));
+    inFlightRequests.add(response);
+    return response;
   }
 
   return {
@@ -74,8 +75,10 @@ export function createTestNetwork() {
 
     /** Resolves once the app has handled every response that the real server is going to send. */
     async waitUntilIdle() {
-      do await setImmediate();
-      while (inFlightCount > 0);
+      do {
+        await Promise.allSettled(inFlightRequests);
+        await setImmediate();
+      } while (inFlightRequests.size > 0);
     },
   };
 }
