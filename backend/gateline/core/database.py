@@ -21,6 +21,7 @@ POOL_TIMEOUT_SECONDS = 10
 # so neither can starve the other. The remainder serves streamed exports and inline jobs.
 MAX_ASYNC_TRANSACTIONS = 8
 MAX_REQUEST_SESSIONS = 5
+BULK_WORK_MEMORY = "64MB"
 
 # The keepalives detect a database host that vanished without closing the connection.
 CONNECTION_OPTIONS: dict[str, Any] = {
@@ -74,6 +75,11 @@ def open_cursor(session: Session) -> psycopg.Cursor[DictRow]:
     # SQLAlchemy types the driver connection as Any; the engine's driver is always psycopg.
     connection = cast(psycopg.Connection, session.connection().connection.driver_connection)
     return connection.cursor(row_factory=dict_row)
+
+
+def raise_work_memory(session: Session) -> None:
+    """Let this transaction sort and join all rows of a large event without temporary files."""
+    open_cursor(session).execute("SELECT set_config('work_mem', %s, true)", [BULK_WORK_MEMORY])
 
 
 async def run_in_transaction(

@@ -11,7 +11,7 @@ from zoneinfo import ZoneInfo
 from psycopg.rows import tuple_row
 from sqlmodel import Session
 
-from gateline.core.database import open_cursor
+from gateline.core.database import open_cursor, raise_work_memory
 from gateline.events.models import Event
 from gateline.reports import statements
 
@@ -36,6 +36,7 @@ def write_export(session: Session, event: Event, export: Export, file: IO[bytes]
     time_zone = ZoneInfo(event.time_zone)
     writer = csv.writer(codecs.getwriter(CSV_ENCODING)(file))
     row_count = 0
+    raise_work_memory(session)
     with open_cursor(session).connection.cursor("export", row_factory=tuple_row) as cursor:
         cursor.execute(export.value, {"event_id": event.id})
         writer.writerow(column.name for column in cursor.description or ())

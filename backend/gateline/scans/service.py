@@ -30,8 +30,7 @@ def store_scans(
 ) -> None:
     """Store the well-formed scans of `batch` that are new and refer to the device's event."""
     event_id = device.event_id
-    cursor = open_cursor(session)
-    cursor.execute(statements.CONFIGURE_TRANSACTION, [LOCK_TIMEOUT])
+    cursor = _open_configured_cursor(session)
     scans = [scan for scan in batch if isinstance(scan, ScanUpload)]
     scans = _match_by_code(cursor, event_id, scans, filter(_is_unmatched_bypass, scans))
     ticket_ids = _lock_tickets(cursor, statements.LOCK_TICKETS, event_id, scans)
@@ -56,13 +55,17 @@ def acknowledge_scans(
 ) -> ScanBatchResponse:
     """Report the stored result of each scan of `batch`, in order, with the affected tickets."""
     scan_ids = [str(scan.id) for scan in batch if isinstance(scan, ScanUpload)]
-    rows = open_cursor(session).execute(statements.SELECT_STORED_SCANS, [scan_ids])
+    rows = _open_configured_cursor(session).execute(statements.SELECT_STORED_SCANS, [scan_ids])
     stored_scans = {row["id"]: row for row in rows if row["event_id"] == device.event_id}
     ticket_ids = [row["ticket_id"] for row in stored_scans.values() if row["ticket_id"]]
     return ScanBatchResponse(
         results=[_acknowledge_scan(scan, stored_scans) for scan in batch],
         tickets=list_tickets_by_id(session, ticket_ids),
     )
+
+
+def _open_configured_cursor(session: Session) -> Cursor[DictRow]:
+    return open_cursor(session).execute(statements.CONFIGURE_TRANSACTION, [LOCK_TIMEOUT])
 
 
 def _acknowledge_scan(

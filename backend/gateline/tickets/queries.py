@@ -1,7 +1,8 @@
 """Reads rows in the shape that devices receive, without an ORM object per row."""
 
+from collections.abc import Sequence
 from datetime import datetime
-from typing import cast
+from typing import Any
 
 from sqlmodel import Session, func, select
 
@@ -74,6 +75,22 @@ def count_tickets(session: Session, event_id: str) -> int:
 
 
 def _fetch_tickets(session: Session, query: str, parameters: list[object]) -> list[TicketResponse]:
-    rows = open_cursor(session).execute(query, parameters, binary=True).fetchall()
-    # The columns of SELECT_TICKETS are the keys of TicketResponse.
-    return cast(list[TicketResponse], rows)
+    connection = open_cursor(session).connection
+    cursor = connection.cursor(binary=True, row_factory=lambda _: _build_ticket)
+    return cursor.execute(query, parameters).fetchall()
+
+
+def _build_ticket(row: Sequence[Any]) -> TicketResponse:
+    """Convert a row of SELECT_TICKETS. A literal is about twice as fast as psycopg's dict_row."""
+    return {
+        "id": row[0],
+        "event_id": row[1],
+        "code": row[2],
+        "ticket_type_id": row[3],
+        "holder_name": row[4],
+        "status": row[5],
+        "first_scan_device_id": row[6],
+        "first_scan_at": row[7],
+        "updated_at": row[8],
+        "first_scan_device_label": row[9],
+    }

@@ -7,7 +7,7 @@ from psycopg import Cursor
 from psycopg.rows import DictRow
 from sqlmodel import Session
 
-from gateline.core.database import open_cursor
+from gateline.core.database import open_cursor, raise_work_memory
 from gateline.core.errors import InvalidInputError
 from gateline.events.models import Event
 from gateline.events.service import check_ticket_types_exist
@@ -94,6 +94,7 @@ def upsert_tickets(
     With `void_missing`, the event's tickets that are not in `rows` are voided.
     With `is_import`, a void ticket becomes valid only if an import voided it.
     """
+    raise_work_memory(session)
     cursor = open_cursor(session)
     cursor.execute(CREATE_TEMPORARY_TABLES)
     row_counts_by_type = _copy_rows(cursor, rows)

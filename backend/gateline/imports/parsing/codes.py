@@ -1,7 +1,7 @@
 """Reads ticket codes, and detects codes that a spreadsheet has altered."""
 
 import re
-from collections.abc import Mapping
+from collections.abc import Iterable
 
 from gateline.core.errors import InvalidInputError
 from gateline.core.limits import MAX_CODE_LENGTH
@@ -55,16 +55,16 @@ def parse_code(cell: str, row_number: int) -> str:
     raise InvalidInputError("invalid_row", f"Row {row_number} {problem}.")
 
 
-def check_precision(row_numbers_by_code: Mapping[str, int]) -> None:
+def check_precision(codes_with_row_numbers: Iterable[tuple[str, int]]) -> None:
     """Refuse a list in which every long numeric code has only zeros after its 15th digit."""
     long_codes = [
-        code
-        for code in row_numbers_by_code
+        (code, row_number)
+        for code, row_number in codes_with_row_numbers
         if len(code) > SPREADSHEET_PRECISION_DIGITS and code.isdigit()
     ]
-    excess_digits = "".join(code[SPREADSHEET_PRECISION_DIGITS:] for code in long_codes)
+    excess_digits = "".join(code[SPREADSHEET_PRECISION_DIGITS:] for code, _ in long_codes)
     if len(excess_digits) >= MIN_ZEROED_DIGIT_COUNT and not excess_digits.strip("0"):
-        raise _create_rounding_error(long_codes[0], row_numbers_by_code[long_codes[0]])
+        raise _create_rounding_error(*long_codes[0])
 
 
 def _create_rounding_error(code: str, row_number: int) -> InvalidInputError:

@@ -4,6 +4,8 @@ import re
 from collections.abc import Callable, Iterator
 from dataclasses import dataclass
 from functools import lru_cache
+from itertools import pairwise
+from operator import attrgetter
 from pathlib import Path
 from typing import NamedTuple
 
@@ -57,6 +59,9 @@ def read_ticket_list(
                 on_progress(len(tickets))
     if not tickets:
         raise InvalidInputError("no_tickets", "The file has column names but no tickets.")
+    # Rounding also makes codes equal, so it is checked first.
+    check_precision((ticket.code, ticket.row_number) for ticket in tickets)
+    _check_duplicates(tickets)
 
     columns = ImportColumns(
         code=header.get_names(header.columns.code),
@@ -68,6 +73,17 @@ def read_ticket_list(
     if not options.worksheet:
         warnings += _list_sheet_warnings(header.table, tables)
     return TicketList(columns, tickets, warnings)
+
+
+def _check_duplicates(tickets: list[ListedTicket]) -> None:
+    # Sorting needs less than half the memory of a dictionary of all codes.
+    for ticket, next_ticket in pairwise(sorted(tickets, key=attrgetter("code"))):
+        if ticket.code == next_ticket.code:
+            raise InvalidInputError(
+                "duplicate_code",
+                f"Rows {ticket.row_number} and {next_ticket.row_number} share the code "
+                f"{quote_value(ticket.code)}. Each ticket needs its own code.",
+            )
 
 
 def _list_encoding_warnings(table: Table, tickets: list[ListedTicket]) -> list[str]:
@@ -100,27 +116,16 @@ def _list_sheet_warnings(selected_table: Table, tables: list[Table]) -> list[str
 def _parse_tickets(header: Header, options: ImportOptions) -> Iterator[ListedTicket]:
     columns = header.columns
     status_parser = StatusParser(columns, options)
-    row_numbers_by_code: dict[str, int] = {}
 
     for row_number, row in _read_ticket_rows(header):
-        code = parse_code(row[columns.code[0]], row_number)
-        first_row_number = row_numbers_by_code.setdefault(code, row_number)
-        if first_row_number != row_number:
-            check_precision(row_numbers_by_code)
-            raise InvalidInputError(
-                "duplicate_code",
-                f"Rows {first_row_number} and {row_number} share the code {quote_value(code)}. "
-                "Each ticket needs its own code.",
-            )
         yield ListedTicket(
             row_number=row_number,
-            code=code,
+            code=parse_code(row[columns.code[0]], row_number),
             holder_name=_parse_holder_name(_join_cells(row, columns.name), row_number),
             type_name=_normalize_type_name(_join_cells(row, columns.ticket_type)) or None,
             status=status_parser.parse_status(row, row_number),
         )
 
-    check_precision(row_numbers_by_code)
     status_parser.check_unknown_words()
 
 
