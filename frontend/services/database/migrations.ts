@@ -20,9 +20,10 @@ const INITIAL_SCHEMA = `
     updated_at TEXT NOT NULL
   );
 
+  -- Rows are addressed by sequence. An index on the random id would cost each scan a page write.
   CREATE TABLE scans (
     sequence INTEGER PRIMARY KEY,
-    id TEXT NOT NULL UNIQUE,
+    id TEXT NOT NULL,
     event_id TEXT NOT NULL,
     device_id TEXT NOT NULL,
     gate_id TEXT NOT NULL,

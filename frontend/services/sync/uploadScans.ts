@@ -1,8 +1,11 @@
-import type { ScanBatchResponse, ScanUpload } from '../../types/api';
+import omit from 'lodash/omit';
+
+import type { ScanBatchResponse } from '../../types/api';
 import { formatTimestamp } from '../../utils/timestamps';
 import { mergeServerTickets } from '../database/ticketWrites';
 import {
   countUploadFailure,
+  type PendingScan,
   readPendingBatch,
   saveAcknowledgements,
 } from '../database/uploadQueue';
@@ -12,12 +15,12 @@ import type { DeviceSession, SyncContext } from './deviceSession';
 async function sendBatch(
   context: SyncContext,
   { pairing, api }: DeviceSession,
-  scans: ScanUpload[],
+  scans: PendingScan[],
 ): Promise<ScanBatchResponse> {
   // Attempts on a network that is known to be dead do not count, or hours on it would fail scans.
   const wasOnline = context.statusTracker.getStatus().isOnline;
   try {
-    return await api.uploadScans(scans);
+    return await api.uploadScans(scans.map((scan) => omit(scan, 'sequence')));
   } catch (error) {
     if (wasOnline) {
       await writeForPairing(context, pairing.id, (connection) =>
@@ -38,7 +41,7 @@ async function uploadBatch(context: SyncContext, session: DeviceSession): Promis
   const { results, tickets } = await sendBatch(context, session, scans);
   await updatePairing(context, session.pairing.id, async (connection, pairing) => {
     const lastUploadAt = formatTimestamp(context.clock.now());
-    await saveAcknowledgements(connection, results, lastUploadAt);
+    await saveAcknowledgements(connection, scans, results, lastUploadAt);
     await mergeServerTickets(connection, pairing, tickets);
     return { lastUploadAt };
   });
